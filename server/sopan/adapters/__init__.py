@@ -1,0 +1,12 @@
+"""Outside services. Each module has a protocol and its production class."""
+
+from dataclasses import dataclass
+
+from sopan.adapters.job_queue import JobQueue
+
+
+@dataclass(frozen=True)
+class Adapters:
+    """The outside services that an API process calls. Its entry point chooses the classes."""
+
+    job_queue: JobQueue

@@ -1,0 +1,9 @@
+from uuid import UUID
+
+from sopan.schemas import ApiModel
+
+
+class CatalogEntryResponse(ApiModel):
+    id: UUID
+    name: str
+    active: bool

@@ -1,0 +1,16 @@
+from decimal import Decimal
+
+MAX_NAME_LENGTH = 120
+MAX_NOTE_LENGTH = 4_000
+MAX_PURPOSE_LENGTH = 500
+
+MAX_REQUESTED_AMOUNT = Decimal(100_000_000)
+# A lender may sanction more than was requested, so this limit is higher.
+MAX_SANCTIONED_AMOUNT = Decimal(1_000_000_000)
+
+DEFAULT_PAGE_SIZE = 30
+MAX_PAGE_SIZE = 100
+MAX_REASSIGNMENT_COUNT = 500
+
+MAX_JSON_BYTES = 1024 * 1024
+MAX_FILE_BYTES = 10 * 1024 * 1024

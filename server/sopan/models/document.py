@@ -1,0 +1,30 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sopan.models.base import Base, build_enum_type
+
+
+class DocumentType(StrEnum):
+    AADHAAR = auto()
+    PAN = auto()
+    BANK_STATEMENT = auto()
+    SALARY_SLIP = auto()
+    PHOTO = auto()
+    OTHER = auto()
+
+
+class Document(Base):
+    __tablename__ = "documents"
+
+    application_id: Mapped[UUID] = mapped_column(ForeignKey("applications.id"), index=True)
+    type: Mapped[DocumentType] = mapped_column(build_enum_type(DocumentType, "document_type"))
+    storage_key: Mapped[str]
+    mime_type: Mapped[str]
+    size_bytes: Mapped[int]
+    uploaded_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    uploaded_at: Mapped[datetime | None]
+    confirmed_at: Mapped[datetime | None]
