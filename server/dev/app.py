@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
 from dev.databases import SERVER_DIRECTORY, get_database_url
+from dev.local_storage import LocalDocumentStorage
 from dev.stand_ins import ConsoleMailSender, ConsoleSmsSender, InlineJobQueue
 from sopan.adapters import Adapters
 from sopan.app import create_app
@@ -26,7 +27,10 @@ def create_dev_app() -> FastAPI:
         sms_sender=ConsoleSmsSender(),
         mail_sender=ConsoleMailSender(),
     )
-    app = create_app(settings, Adapters(job_queue=InlineJobQueue(job_context)))
+    storage = LocalDocumentStorage(settings, DATA_DIRECTORY / "documents")
+    adapters = Adapters(job_queue=InlineJobQueue(job_context), document_storage=storage)
+    app = create_app(settings, adapters)
+    app.include_router(storage.router)
     # The browser preview is served from another port. A phone needs no CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from sopan.errors import ApiError, ErrorCode, ErrorResponse, FieldErrorCode, FieldValueError
 
@@ -47,6 +48,12 @@ def add_error_handlers(app: FastAPI) -> None:
             fields={name: get_field_error_code(entry) for name, entry in entries.items()},
         )
         return _build_response(422, body)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        # Nobody receives this response. It keeps an interrupted upload from being logged as a 500.
+        body = ErrorResponse(code=ErrorCode.INVALID_REQUEST, message="request body is incomplete")
+        return _build_response(400, body)
 
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_request: Request, _error: OperationalError) -> JSONResponse:

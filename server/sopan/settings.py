@@ -1,4 +1,4 @@
-from pydantic import Field, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -10,5 +10,7 @@ class Settings(BaseSettings):
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
     secret_key: SecretStr = Field(min_length=32)
+    # The origin of the URLs in responses. None means the origin of each request.
+    public_url: HttpUrl | None = None
     allowed_country_codes: tuple[str, ...] = ("+91",)
     code_sends_per_address_per_hour: int = Field(default=60, ge=1)

@@ -20,7 +20,7 @@ from sopan.jobs import JobContext
 from sopan.models import Base, Role
 from sopan.settings import Settings
 from tests.support.factory import Factory
-from tests.support.fakes import RecordingMailSender, RecordingSmsSender
+from tests.support.fakes import InMemoryDocumentStorage, RecordingMailSender, RecordingSmsSender
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -74,8 +74,13 @@ def job_queue(session_factory, sms_sender, mail_sender):
 
 
 @pytest.fixture
-def adapters(job_queue):
-    return Adapters(job_queue=job_queue)
+def document_storage():
+    return InMemoryDocumentStorage()
+
+
+@pytest.fixture
+def adapters(job_queue, document_storage):
+    return Adapters(job_queue=job_queue, document_storage=document_storage)
 
 
 @pytest.fixture

@@ -368,6 +368,13 @@ def upgrade() -> None:
         op.f("ix_documents_application_id"), "documents", ["application_id"], unique=False
     )
     op.create_table(
+        "unreferenced_objects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unreferenced_objects")),
+    )
+    op.create_table(
         "follow_ups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("application_id", sa.Uuid(), nullable=False),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from sopan.adapters.document_storage import DocumentStorage
 from sopan.adapters.job_queue import JobQueue
 
 
@@ -10,3 +11,4 @@ class Adapters:
     """The outside services that an API process calls. Its entry point chooses the classes."""
 
     job_queue: JobQueue
+    document_storage: DocumentStorage

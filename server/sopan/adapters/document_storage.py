@@ -1,10 +1,13 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import BinaryIO, Protocol
+
+DOWNLOAD_LINK_LIFETIME = timedelta(seconds=60)
 
 
 @dataclass(frozen=True)
 class SignedLink:
+    # Absolute, or relative to the URL of the API.
     url: str
     expires_at: datetime
 
