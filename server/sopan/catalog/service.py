@@ -1,10 +1,15 @@
 """Lenders and loan types follow the same rules, so each function takes the model."""
 
-from sqlalchemy import func, select
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
-from sopan.catalog.schemas import CatalogEntryResponse
+from sopan.catalog.schemas import CatalogEntryCreate, CatalogEntryResponse, CatalogEntryUpdate
+from sopan.errors import ConflictError, ErrorCode, FieldErrorCode, NotFoundError
+from sopan.events.publisher import publish_organisation_change
 from sopan.models import CatalogEntry, Member
+from sopan.organisations.service import lock_organisation
 
 
 def list_entries(
@@ -14,3 +19,58 @@ def list_entries(
         select(model).where(model.org_id == member.org_id).order_by(func.lower(model.name))
     )
     return [CatalogEntryResponse.model_validate(entry) for entry in entries]
+
+
+def create_entry(
+    session: Session, manager: Member, model: type[CatalogEntry], body: CatalogEntryCreate
+) -> CatalogEntryResponse:
+    lock_organisation(session, manager.org_id)
+    if session.get(model, body.id) is None:
+        _check_name_available(session, manager, model, body.id, body.name)
+        session.add(model(id=body.id, org_id=manager.org_id, name=body.name))
+        publish_organisation_change(session, manager.org_id)
+    return CatalogEntryResponse.model_validate(_load_entry(session, manager, model, body.id))
+
+
+def update_entry(
+    session: Session,
+    manager: Member,
+    model: type[CatalogEntry],
+    entry_id: UUID,
+    update: CatalogEntryUpdate,
+) -> CatalogEntryResponse:
+    lock_organisation(session, manager.org_id)
+    entry = _load_entry(session, manager, model, entry_id)
+    if update.name is not None:
+        _check_name_available(session, manager, model, entry_id, update.name)
+        entry.name = update.name
+    if update.active is not None:
+        entry.active = update.active
+    publish_organisation_change(session, manager.org_id)
+    return CatalogEntryResponse.model_validate(entry)
+
+
+def _load_entry(
+    session: Session, manager: Member, model: type[CatalogEntry], entry_id: UUID
+) -> CatalogEntry:
+    entry = session.scalar(select(model).filter_by(id=entry_id, org_id=manager.org_id))
+    if entry is None:
+        raise NotFoundError(f"{model.__name__} {entry_id} not found")
+    return entry
+
+
+def _check_name_available(
+    session: Session, manager: Member, model: type[CatalogEntry], entry_id: UUID, name: str
+) -> None:
+    """Raise if an entry other than `entry_id` has `name`. Requires the organisation's lock."""
+    is_taken = exists().where(
+        model.org_id == manager.org_id,
+        func.lower(model.name) == func.lower(name),
+        model.id != entry_id,
+    )
+    if session.scalar(select(is_taken)):
+        raise ConflictError(
+            ErrorCode.NAME_TAKEN,
+            f"name is used by another {model.__name__}",
+            {"name": FieldErrorCode.NAME_TAKEN},
+        )

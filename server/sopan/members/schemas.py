@@ -1,7 +1,9 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sopan.fields import Name
+from pydantic import Field
+
+from sopan.fields import Name, Phone
 from sopan.models import Language, Role
 from sopan.schemas import ApiModel
 
@@ -24,3 +26,15 @@ class ProfileResponse(MemberResponse):
 class ProfileUpdate(ApiModel):
     name: Name | None = None
     language: Language | None = None
+
+
+class MemberCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    phone: Phone
+    name: Name
+    role: Role
+
+
+class MemberUpdate(ApiModel):
+    role: Role | None = None
+    active: bool | None = None

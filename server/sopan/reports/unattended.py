@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+from sqlalchemy import case, func, or_, select
+from sqlalchemy.orm import Session
+
+from sopan.applications.filters import build_filter_conditions
+from sopan.applications.queries import SORT_COLUMNS, select_visible_rows
+from sopan.applications.schemas import ApplicationFilters
+from sopan.clock import get_now
+from sopan.models import IS_OPEN, Application, Member
+from sopan.pagination import fetch_page
+from sopan.reports.schemas import (
+    UnattendedPage,
+    UnattendedParameters,
+    UnattendedReason,
+    UnattendedRow,
+)
+
+
+def list_unattended_applications(
+    session: Session, manager: Member, parameters: UnattendedParameters
+) -> UnattendedPage:
+    """List open applications that are stale or have a deactivated assignee, oldest first."""
+    deactivated_member_ids = session.scalars(
+        select(Member.id).where(Member.org_id == manager.org_id, ~Member.active)
+    ).all()
+    has_deactivated_assignee = Application.assignee_id.in_(deactivated_member_ids)
+    threshold = timedelta(days=manager.organisation.unattended_days)
+    is_stale = Application.last_activity_at <= get_now() - threshold
+    reason = case(
+        (has_deactivated_assignee, UnattendedReason.ASSIGNEE_DEACTIVATED.value),
+        else_=UnattendedReason.NO_ACTIVITY.value,
+    )
+    filters = ApplicationFilters(status=parameters.status, assignee_id=parameters.assignee_id)
+    statement = (
+        select_visible_rows(manager)
+        .add_columns(reason.label("reason"))
+        .where(IS_OPEN, or_(is_stale, has_deactivated_assignee), *build_filter_conditions(filters))
+    )
+
+    page = fetch_page(
+        session, statement, parameters, UnattendedRow, SORT_COLUMNS, newest_first=False
+    )
+    total_count = session.scalars(statement.with_only_columns(func.count())).one()
+    return UnattendedPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
