@@ -1,6 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from fastapi import FastAPI
 
 from sopan.adapters import Adapters
@@ -8,22 +9,31 @@ from sopan.body_limit import BodyLimitMiddleware
 from sopan.database import Database
 from sopan.error_handlers import add_error_handlers
 from sopan.errors import ErrorResponse
+from sopan.events.dispatcher import EventDispatcher
+from sopan.events.listener import run_listener
+from sopan.events.router import webhook_router
 from sopan.routers import ROUTERS
 from sopan.settings import Settings
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     database = Database(settings.database_url, settings.database_pool_size)
+    event_dispatcher = EventDispatcher(database)
 
     @asynccontextmanager
-    async def close_database_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+    async def manage_connections(_app: FastAPI) -> AsyncIterator[None]:
+        async with anyio.create_task_group() as task_group:
+            # Startup does not wait for the listener, so it succeeds during a database outage.
+            task_group.start_soon(run_listener, database, event_dispatcher)
+            yield
+            task_group.cancel_scope.cancel()
         database.engine.dispose()
 
     app = FastAPI(
         title="Sopan API",
         version="1.0.0",
-        lifespan=close_database_on_shutdown,
+        lifespan=manage_connections,
+        webhooks=webhook_router,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         # Both documentation pages load scripts from another host.
@@ -33,6 +43,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.database = database
+    app.state.event_dispatcher = event_dispatcher
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:

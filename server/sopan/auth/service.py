@@ -1,4 +1,5 @@
-from datetime import timedelta
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
@@ -9,6 +10,7 @@ from sopan.auth.schemas import SignInResponse, TokenPair
 from sopan.auth.tokens import decode_token, encode_token
 from sopan.clock import get_now
 from sopan.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from sopan.events.publisher import publish_revocation
 from sopan.members.schemas import ProfileResponse
 from sopan.models import AuthSession, Member
 from sopan.settings import Settings
@@ -26,6 +28,12 @@ SELECT_AUTHENTICATED_MEMBER = (
     .options(joinedload(Member.organisation, innerjoin=True))
     .where(AuthSession.id == bindparam("auth_session_id"), Member.active)
 )
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    auth_session_id: UUID
+    expires_at: datetime
 
 
 def sign_in(session: Session, settings: Settings, phone: str, code: str) -> SignInResponse:
@@ -57,7 +65,7 @@ def refresh_tokens(session: Session, settings: Settings, refresh_token: str) -> 
     if auth_session is None or not auth_session.member.active:
         raise UnauthorizedError("refreshToken is revoked")
     if claims["generation"] < auth_session.token_generation - 1:
-        session.delete(auth_session)
+        _revoke_auth_session(session, auth_session.id)
         session.commit()
         raise UnauthorizedError("refreshToken was already replaced")
 
@@ -70,17 +78,32 @@ def refresh_tokens(session: Session, settings: Settings, refresh_token: str) -> 
 
 def sign_out(session: Session, settings: Settings, refresh_token: str) -> None:
     if claims := decode_token(settings, REFRESH_AUDIENCE, refresh_token):
-        session.execute(delete(AuthSession).where(AuthSession.id == UUID(claims["sid"])))
+        _revoke_auth_session(session, UUID(claims["sid"]))
 
 
-def authenticate_member(session: Session, settings: Settings, access_token: str) -> Member:
+def decode_access_token(settings: Settings, access_token: str) -> AccessClaims:
     claims = decode_token(settings, ACCESS_AUDIENCE, access_token)
     if claims is None:
         raise UnauthorizedError("access token is invalid or expired")
-    member = session.scalar(SELECT_AUTHENTICATED_MEMBER, {"auth_session_id": UUID(claims["sid"])})
+    return AccessClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
+
+
+def authenticate_member(session: Session, settings: Settings, access_token: str) -> Member:
+    auth_session_id = decode_access_token(settings, access_token).auth_session_id
+    member = session.scalar(SELECT_AUTHENTICATED_MEMBER, {"auth_session_id": auth_session_id})
     if member is None:
         raise UnauthorizedError("access token is revoked")
     return member
+
+
+def find_authenticated_members(session: Session, auth_session_ids: set[UUID]) -> dict[UUID, Member]:
+    """Return the member of each of `auth_session_ids`, omitting revoked and deactivated ones."""
+    rows = session.execute(
+        select(AuthSession.id, Member)
+        .join(AuthSession.member)
+        .where(AuthSession.id.in_(auth_session_ids), Member.active)
+    )
+    return dict(rows.all())
 
 
 def issue_tokens(settings: Settings, auth_session: AuthSession) -> TokenPair:
@@ -94,3 +117,8 @@ def issue_tokens(settings: Settings, auth_session: AuthSession) -> TokenPair:
         access_token=encode_token(settings, ACCESS_AUDIENCE, access_expires_at, claims),
         refresh_token=encode_token(settings, REFRESH_AUDIENCE, auth_session.expires_at, claims),
     )
+
+
+def _revoke_auth_session(session: Session, auth_session_id: UUID) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+    publish_revocation(session, auth_session_id)

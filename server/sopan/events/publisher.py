@@ -3,13 +3,14 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from sopan.events.schemas import Event, EventEnvelope, EventType
 from sopan.models import Application
 
 EVENT_CHANNEL = "sopan_events"
+REVOCATION_CHANNEL = "sopan_revocations"
 NOTIFY_EACH = text(
     "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
 )
@@ -38,6 +39,11 @@ def publish_application_changes(
 def publish_organisation_change(session: Session, org_id: UUID) -> None:
     event = Event(type=EventType.ORGANISATION_CHANGED)
     _publish_envelopes(session, [EventEnvelope(event=event, org_id=org_id, member_ids=None)])
+
+
+def publish_revocation(session: Session, auth_session_id: UUID) -> None:
+    """Make every server process close the sockets of `auth_session_id`."""
+    session.execute(select(func.pg_notify(REVOCATION_CHANNEL, str(auth_session_id))))
 
 
 def _publish_envelopes(session: Session, envelopes: list[EventEnvelope]) -> None:

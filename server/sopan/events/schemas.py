@@ -1,4 +1,4 @@
-from enum import StrEnum, auto
+from enum import IntEnum, StrEnum, auto
 from uuid import UUID
 
 from sopan.schemas import ApiModel
@@ -9,6 +9,23 @@ class EventType(StrEnum):
     APPLICATION_CHANGED = auto()
     # Anything in the organisation may have changed: its team, its lists, or many applications.
     ORGANISATION_CHANGED = auto()
+
+
+class CloseCode(IntEnum):
+    """Why the server closed a socket."""
+
+    # The first message was late or malformed.
+    POLICY_VIOLATION = 1008
+    # Events may have been missed, so the client reconnects and refetches.
+    TRY_AGAIN_LATER = 1013
+    # The access token is invalid, expired or revoked.
+    UNAUTHORIZED = 4401
+
+
+class SubscriptionRequest(ApiModel):
+    """The first message from the app. A token in the URL would be written to access logs."""
+
+    access_token: str
 
 
 class Event(ApiModel):
