@@ -28,6 +28,11 @@ class ErrorCode(StrEnum):
     UPLOAD_MISSING = auto()
     DOCUMENT_ALREADY_CONFIRMED = auto()
     DOCUMENT_REMOVAL_NOT_ALLOWED = auto()
+    FILE_EMPTY = auto()
+    FILE_UNREADABLE = auto()
+    FILE_PASSWORD_PROTECTED = auto()
+    WORKBOOK_TOO_LARGE = auto()
+    TOO_MANY_ROWS = auto()
     SERVICE_UNAVAILABLE = auto()
     INTERNAL_ERROR = auto()
 
