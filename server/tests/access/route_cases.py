@@ -28,7 +28,7 @@ class RouteCase:
 
 DUE_AT = {"dueAt": "2030-01-01T10:00:00Z"}
 NEW_NAME = {"json": {"name": "New name"}}
-CSV_FILE = {"files": {"file": ("leads.csv", "Name,Mobile\nAsha Rao,8123400001\n")}}
+CSV_FILE = {"files": {"file": "Name,Mobile\nAsha Rao,8123400001\n"}}
 NEW_APPLICATION = {
     "borrowerName": "Asha Rao",
     "borrowerPhone": "8123400001",
