@@ -9,6 +9,7 @@ PUBLIC_ROUTES = {
     "GET /privacy",
     "GET /signup",
     "POST /signup",
+    "GET /static/{file_name}",
     "POST /auth/code",
     "POST /auth/refresh",
     "POST /auth/sign-out",
