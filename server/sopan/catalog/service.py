@@ -2,7 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from psycopg.errors import UniqueViolation
+from sqlalchemy import func, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from sopan.catalog.schemas import CatalogEntryCreate, CatalogEntryResponse, CatalogEntryUpdate
@@ -24,10 +26,10 @@ def list_entries(
 def create_entry(
     session: Session, manager: Member, model: type[CatalogEntry], body: CatalogEntryCreate
 ) -> CatalogEntryResponse:
+    # A parallel replay waits here, and then finds the row of the first request.
     lock_organisation(session, manager.org_id)
     if session.get(model, body.id) is None:
-        _check_name_available(session, manager, model, body.id, body.name)
-        session.add(model(id=body.id, org_id=manager.org_id, name=body.name))
+        _save_entry(session, model(id=body.id, org_id=manager.org_id, name=body.name))
         publish_organisation_change(session, manager.org_id)
     return CatalogEntryResponse.model_validate(_load_entry(session, manager, model, body.id))
 
@@ -39,13 +41,12 @@ def update_entry(
     entry_id: UUID,
     update: CatalogEntryUpdate,
 ) -> CatalogEntryResponse:
-    lock_organisation(session, manager.org_id)
     entry = _load_entry(session, manager, model, entry_id)
     if update.name is not None:
-        _check_name_available(session, manager, model, entry_id, update.name)
         entry.name = update.name
     if update.active is not None:
         entry.active = update.active
+    _save_entry(session, entry)
     publish_organisation_change(session, manager.org_id)
     return CatalogEntryResponse.model_validate(entry)
 
@@ -59,18 +60,16 @@ def _load_entry(
     return entry
 
 
-def _check_name_available(
-    session: Session, manager: Member, model: type[CatalogEntry], entry_id: UUID, name: str
-) -> None:
-    """Raise if an entry other than `entry_id` has `name`. Requires the organisation's lock."""
-    is_taken = exists().where(
-        model.org_id == manager.org_id,
-        func.lower(model.name) == func.lower(name),
-        model.id != entry_id,
-    )
-    if session.scalar(select(is_taken)):
+def _save_entry(session: Session, entry: CatalogEntry) -> None:
+    # The unique index decides, because an import adds names without the organisation's lock.
+    session.add(entry)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
         raise ConflictError(
             ErrorCode.NAME_TAKEN,
-            f"name is used by another {model.__name__}",
+            f"name is used by another {type(entry).__name__}",
             {"name": FieldErrorCode.NAME_TAKEN},
-        )
+        ) from error

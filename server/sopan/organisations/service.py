@@ -9,7 +9,7 @@ from sopan.organisations.schemas import OrganisationUpdate
 
 
 def lock_organisation(session: Session, org_id: UUID) -> None:
-    """Serialise changes to the team, lenders and loan types of `org_id` until commit.
+    """Lock the row of `org_id` until commit, to serialise checks that span several rows.
 
     FOR NO KEY UPDATE does not block inserts of rows that refer to the organisation.
     """
