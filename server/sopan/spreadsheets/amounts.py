@@ -1,6 +1,7 @@
 """Reads rupee amounts as Indian offices write them."""
 
 import re
+import unicodedata
 from decimal import ROUND_HALF_UP, Decimal
 
 from sopan.fields import ONE_PAISA
@@ -9,7 +10,7 @@ from sopan.spreadsheets.schemas import RowErrorCode
 
 MULTIPLIERS = {
     **dict.fromkeys(["rs", "inr", "rupees", "रुपये", "₹"], 1),
-    **dict.fromkeys(["k", "thousand", "thousands", "हजार", "हज\u093cार"], 1_000),
+    **dict.fromkeys(["k", "000", "thousand", "thousands", "हजार", "हज\u093cार"], 1_000),
     **dict.fromkeys(["l", "lac", "lacs", "lakh", "lakhs", "लाख"], 100_000),
     **dict.fromkeys(["cr", "crs", "crore", "crores", "करोड\u093c"], 10_000_000),
 }
@@ -23,7 +24,7 @@ AMOUNT_PATTERN = re.compile(
     (?P<whole>\d{1,15}|\d{1,3}(?:[,\s]\d{2,3}){0,3}[,\s]\d{3}|(?=\.\d))
     (?:\.(?P<fraction>\d+))?
     \s*(?:(?P<unit>[^\d\s./=-]+)\.?)?
-    \s*(?:/[-=]?)?(?:\s*only)?
+    \s*(?:/[-=]?)?
     """,
     re.VERBOSE,
 )
@@ -38,7 +39,8 @@ def find_header_multiplier(header: str) -> int | None:
 
 def parse_amount(text: str, header_multiplier: int | None) -> Decimal:
     """Return `text` in rupees. A unit in `text` overrides `header_multiplier`."""
-    amount_text = expand_scientific_number(" ".join(text.casefold().split()))
+    words = unicodedata.normalize("NFKC", text).casefold().split()
+    amount_text = expand_scientific_number(" ".join(words).removesuffix(" only"))
     match = AMOUNT_PATTERN.fullmatch(amount_text)
     if match is None or (match["unit"] and match["unit"] not in MULTIPLIERS):
         is_range = RANGE_PATTERN.search(amount_text)

@@ -3,8 +3,9 @@
 import re
 import unicodedata
 from decimal import Decimal
+from functools import lru_cache
 
-from sopan.fields import parse_name
+from sopan.fields import parse_email, parse_name
 from sopan.phones import INDIAN_MOBILE_PATTERN, parse_indian_mobile, remove_separators
 from sopan.spreadsheets.schemas import RowErrorCode
 
@@ -14,6 +15,7 @@ SCIENTIFIC_NUMBER_PATTERN = re.compile(r"\d(?:[.,]\d+)?e\+?\d{1,2}", re.IGNORECA
 # Meta Lead Ads writes p:+91…; other exporters write '…, ="…" or ….0.
 PHONE_WRAPPER_PATTERN = re.compile(r"""^(?:p:|'|=")|(?:"|\.00?)$""", re.IGNORECASE)
 PHONE_LIST_SEPARATOR_PATTERN = re.compile(r"[/,;|&\n]")
+PLAIN_EMAIL_PATTERN = re.compile(r"(?=.{,64}$)([a-z0-9]+(?:[._][a-z0-9]+)*)@([a-z0-9.]+)")
 LOST_CHARACTERS_PATTERN = re.compile(r"\?{3}|\ufffd")
 
 
@@ -39,6 +41,18 @@ def parse_text_cell(text: str) -> str:
     return parse_name(text)
 
 
+def parse_email_cell(text: str) -> str:
+    """Return `parse_email(text)`. Its slow part is the domain, which most rows share."""
+    if match := PLAIN_EMAIL_PATTERN.fullmatch(text):
+        return f"{match[1]}@{_parse_email_domain(match[2])}"
+    return parse_email(text)
+
+
+@lru_cache
+def _parse_email_domain(domain: str) -> str:
+    return parse_email(f"user@{domain}").removeprefix("user@")
+
+
 def expand_scientific_number(text: str) -> str:
     """Return 1.25E+2 as 125, and other text unchanged. Refuse 1.25E+5, which may be rounded."""
     if not SCIENTIFIC_NUMBER_PATTERN.fullmatch(text):
@@ -58,4 +72,6 @@ def parse_phone_cell(text: str) -> str:
     parts = PHONE_LIST_SEPARATOR_PATTERN.split(text)
     if len(parts) > 1 and all(map(is_mobile, parts)):
         raise CellError(RowErrorCode.MULTIPLE_PHONES)
-    return parse_indian_mobile(expand_scientific_number(PHONE_WRAPPER_PATTERN.sub("", text)))
+    phone = expand_scientific_number(PHONE_WRAPPER_PATTERN.sub("", text))
+    # A number format with grouping saves a phone as 8,12,34,56,789.
+    return parse_indian_mobile(phone.replace(",", ""))

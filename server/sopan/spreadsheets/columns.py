@@ -12,9 +12,9 @@ from pydantic import TypeAdapter, ValidationError
 from sopan.clock import get_today
 from sopan.error_handlers import get_field_error_code
 from sopan.errors import FieldValueError
-from sopan.fields import RequestedAmount, SanctionedAmount, parse_email, parse_pan
+from sopan.fields import RequestedAmount, SanctionedAmount, parse_pan
 from sopan.spreadsheets.amounts import find_header_multiplier, parse_amount
-from sopan.spreadsheets.cells import CellError, parse_phone_cell, parse_text_cell
+from sopan.spreadsheets.cells import CellError, parse_email_cell, parse_phone_cell, parse_text_cell
 from sopan.spreadsheets.dates import parse_timestamp
 from sopan.spreadsheets.schemas import DateOrder, ImportField, RowErrorCode
 from sopan.spreadsheets.statuses import parse_hold_reason, parse_status
@@ -63,7 +63,7 @@ def _select_value_parser(
 
     parsers: dict[ImportField, CellParser] = {
         ImportField.BORROWER_PHONE: parse_phone_cell,
-        ImportField.BORROWER_EMAIL: parse_email,
+        ImportField.BORROWER_EMAIL: parse_email_cell,
         ImportField.PAN: parse_pan,
         ImportField.STATUS: parse_status,
         ImportField.HOLD_REASON: parse_hold_reason,

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -33,6 +34,8 @@ from sopan.spreadsheets.limits import (
 
 CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 CSV_DELIMITERS = ",;\t|"
+# HTML, PDF, or the signature of a binary file.
+OTHER_FORMAT_PATTERN = re.compile(r"\s*<|%PDF|.{0,16}\x00", re.DOTALL)
 # An encrypted XLSX file is a container like an XLS file, with a stream of this name.
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
@@ -40,6 +43,8 @@ ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 class Row(NamedTuple):
     number: int
     cells: list[str]
+    # Counts the trailing blank cells too, which `cells` omits.
+    cell_count: int
 
     def get_cell(self, column_index: int) -> str:
         return self.cells[column_index] if column_index < len(self.cells) else ""
@@ -56,8 +61,10 @@ class Sheet:
         with _refuse_unreadable_file():
             for row_number, values in enumerate(self.read_values(), start=1):
                 cells = [_format_value(value) for value in values[:MAX_COLUMN_COUNT]]
-                if any(cells):
-                    yield Row(row_number, cells)
+                while cells and not cells[-1]:
+                    cells.pop()
+                if cells:
+                    yield Row(row_number, cells, len(values))
 
 
 def open_sheets(content: bytes) -> list[Sheet]:
@@ -145,7 +152,7 @@ def _get_xls_value(cell: xlrd.sheet.Cell, date_mode: int) -> object:
 def _open_csv(content: bytes) -> Sheet:
     match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
     text = str(match)
-    if match is None or "\x00" in text or text.lstrip().startswith(("<", "%PDF")):
+    if match is None or OTHER_FORMAT_PATTERN.match(text):
         raise UnsupportedMediaTypeError(
             ErrorCode.UNSUPPORTED_FILE_TYPE, "file is not XLSX, XLS or CSV"
         )

@@ -55,7 +55,8 @@ def create_catalog_entries(
     session: Session, org_id: UUID, model: type[CatalogEntry], names: list[str], index: NameIndex
 ) -> None:
     """Store an entry for each of `names`, and add it to `index`."""
-    # The update changes nothing. It makes RETURNING yield an entry that was created meanwhile.
+    # PostgreSQL and Python lower-case a few letters differently, so a name may be taken after
+    # all. The update changes nothing, but makes RETURNING yield that entry.
     statement = (
         insert(model)
         .on_conflict_do_update(

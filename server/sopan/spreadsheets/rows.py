@@ -113,18 +113,15 @@ def _parse_cells(
         values[Field.BORROWER_NAME] = _join_names(values.get(Field.BORROWER_NAME, ""), last_name)
         if len(values[Field.BORROWER_NAME]) > MAX_NAME_LENGTH:
             errors[Field.BORROWER_NAME] = RowErrorCode.TOO_LONG
-    # In a CSV file, an unquoted delimiter shifts every later cell into the wrong column.
-    header_width = len(table.header.cells)
-    if (
-        table.sheet_name is None
-        and table.mapping
-        and header_width
-        and any(row.cells[header_width:])
-    ):
-        errors[max(table.mapping, key=lambda field: table.mapping[field])] = (
-            RowErrorCode.EXTRA_CELLS
-        )
+    if table.mapping and _has_extra_cells(table, row):
+        last_field = max(table.mapping, key=lambda field: table.mapping[field])
+        errors[last_field] = RowErrorCode.EXTRA_CELLS
     return values, errors
+
+
+def _has_extra_cells(table: Table, row: Row) -> bool:
+    """In a CSV file, an unquoted delimiter shifts every later cell into the wrong column."""
+    return table.sheet_name is None and 0 < table.header.cell_count < len(row.cells)
 
 
 def _join_names(name: str, last_name: str) -> str:

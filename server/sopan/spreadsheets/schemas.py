@@ -103,7 +103,9 @@ class ImportPreview(ApiModel):
     valid_row_count: int
     duplicate_row_numbers: list[int]
     error_row_count: int
+    # The first MAX_LISTED_ERROR_COUNT errors. A row can have several.
     errors: list[RowError]
+    # True while a row lacks the value and `options` has no default for it.
     needs_default_loan_type: bool
     needs_default_amount: bool
     new_lender_names: list[str]

@@ -21,7 +21,7 @@ from sopan.spreadsheets.limits import HEADER_SEARCH_ROW_COUNT, MAX_QUOTED_LENGTH
 from sopan.spreadsheets.schemas import ImportField, ImportOptions, SheetColumn
 
 IDENTIFYING_FIELDS = {ImportField.BORROWER_NAME, ImportField.BORROWER_PHONE}
-MISSING_HEADER = Row(number=0, cells=[])
+MISSING_HEADER = Row(number=0, cells=[], cell_count=0)
 TOTAL_LABEL_PATTERN = re.compile(r"(?:\w+ ){0,2}(?:sub)?totals?(?: amount| \d.*)?|कुल(?: योग)?")
 
 
@@ -77,9 +77,10 @@ def _find_header(top_rows: list[Row]) -> Row:
     for row in top_rows:
         if detect_mapping(row.cells).keys() >= IDENTIFYING_FIELDS:
             return row
-    # The spellings are unknown, so the manager will map the columns. Data starts no later than
-    # the first mobile number.
-    candidates = takewhile(lambda row: not _has_mobile(row), top_rows)
+    # The spellings are unknown, so the manager will map the columns. A header precedes the
+    # first mobile number and has no numeric cell.
+    leading_rows = takewhile(lambda row: not _has_mobile(row), top_rows)
+    candidates = [row for row in leading_rows if not any(map(str.isdigit, row.cells))]
     return max(
         candidates,
         key=lambda row: (_score_header(row), sum(map(bool, row.cells))),
@@ -110,7 +111,8 @@ def _read_data_rows(sheet: Sheet, header: Row, mapping: dict[ImportField, int]) 
 
 def _is_layout_row(row: Row, header: Row, mapping: dict[ImportField, int]) -> bool:
     """Recognise a total, a repeated header, and a row that is blank in every mapped column."""
-    if any(TOTAL_LABEL_PATTERN.fullmatch(" ".join(split_words(cell))) for cell in row.cells):
+    first_text = next(filter(None, row.cells))
+    if TOTAL_LABEL_PATTERN.fullmatch(" ".join(split_words(first_text))):
         return True
     return bool(mapping) and all(
         not row.get_cell(index)
