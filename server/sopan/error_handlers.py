@@ -1,5 +1,6 @@
 """Turns every exception into an `ErrorResponse`."""
 
+import logging
 from collections.abc import Mapping
 from typing import Any
 
@@ -11,6 +12,9 @@ from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
 from sopan.errors import ApiError, ErrorCode, ErrorResponse, FieldErrorCode, FieldValueError
+from sopan.request_context import get_default_headers
+
+logger = logging.getLogger(__name__)
 
 
 def get_field_error_code(error: Mapping[str, Any]) -> FieldErrorCode:
@@ -28,6 +32,8 @@ def get_field_error_code(error: Mapping[str, Any]) -> FieldErrorCode:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        if error.status_code >= 500:
+            logger.error("request failed: %s", error)
         body = ErrorResponse(code=error.code, message=error.detail, fields=error.fields)
         return _build_response(error.status_code, body, error.headers)
 
@@ -56,14 +62,16 @@ def add_error_handlers(app: FastAPI) -> None:
         return _build_response(400, body)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(_request: Request, _error: OperationalError) -> JSONResponse:
+    async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
+        logger.error("request failed: %s", error)
         body = ErrorResponse(code=ErrorCode.SERVICE_UNAVAILABLE, message="database is unavailable")
         return _build_response(503, body)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         body = ErrorResponse(code=ErrorCode.INTERNAL_ERROR, message="internal server error")
-        return _build_response(500, body)
+        # Starlette runs this handler outside all middleware.
+        return _build_response(500, body, get_default_headers())
 
 
 def _get_field_name(error: Mapping[str, Any]) -> str:

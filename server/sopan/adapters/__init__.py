@@ -1,4 +1,4 @@
-"""Outside services. Each module has a protocol and its production class."""
+"""Outside services. Each has a module for its protocol, and one for its production class."""
 
 from dataclasses import dataclass
 

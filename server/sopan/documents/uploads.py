@@ -8,6 +8,7 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.orm import Session
 from starlette.datastructures import UploadFile
@@ -25,6 +26,8 @@ from sopan.settings import Settings
 
 UPLOAD_AUDIENCE = "upload"
 UPLOAD_URL_LIFETIME = timedelta(minutes=15)
+# Writes have threads of their own, so that a slow storage server cannot block the other routes.
+STORAGE_WRITE_LIMITER = CapacityLimiter(10)
 
 
 def issue_upload_token(settings: Settings, document_id: UUID) -> str:
@@ -54,8 +57,12 @@ async def store_upload(
     new_object = UnreferencedObject(storage_key=generate_storage_key())
     async with database.open_session() as session:
         session.add(new_object)
-    await run_in_threadpool(
-        storage.save_object, new_object.storage_key, upload.file, document.mime_type
+    await to_thread.run_sync(
+        storage.save_object,
+        new_object.storage_key,
+        upload.file,
+        document.mime_type,
+        limiter=STORAGE_WRITE_LIMITER,
     )
     try:
         async with database.open_session() as session:

@@ -1,0 +1,1 @@
+"""Modules that only the production entries, `sopan.main` and `sopan.worker`, import."""
