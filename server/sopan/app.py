@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 import anyio
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from sopan.adapters import Adapters
 from sopan.body_limit import BodyLimitMiddleware
@@ -12,8 +13,11 @@ from sopan.errors import ErrorResponse
 from sopan.events.dispatcher import EventDispatcher
 from sopan.events.listener import run_listener
 from sopan.events.router import webhook_router
+from sopan.request_context import RequestContextMiddleware
 from sopan.routers import ROUTERS
 from sopan.settings import Settings
+
+MIN_COMPRESSED_BYTES = 1024
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -45,6 +49,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.database = database
     app.state.event_dispatcher = event_dispatcher
     app.add_middleware(BodyLimitMiddleware)
+    # The lowest level, because compression runs on the event loop.
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(RequestContextMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

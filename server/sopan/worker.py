@@ -40,6 +40,7 @@ def create_worker_app(settings: ProductionSettings) -> Celery:
     def run_serialised_job(job_json: str, request_id: str) -> None:
         REQUEST_ID.set(request_id)
         job = JOB_ADAPTER.validate_json(job_json)
+        logger.info("job %s started", job.kind)
         run_job(context, job)
         logger.info("job %s finished", job.kind)
 

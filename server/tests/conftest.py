@@ -21,6 +21,9 @@ from sopan.models import Base, Role
 from sopan.settings import Settings
 from tests.support.factory import Factory
 from tests.support.fakes import InMemoryDocumentStorage, RecordingMailSender, RecordingSmsSender
+from tests.support.sms_gateway import SmsGateway
+
+pytest.register_assert_rewrite("tests.adapters.storage_contract")
 
 hypothesis_settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 hypothesis_settings.load_profile("seeded")
@@ -61,6 +64,12 @@ def settings(database_url):
 @pytest.fixture
 def sms_sender():
     return RecordingSmsSender()
+
+
+@pytest.fixture
+def sms_gateway():
+    with SmsGateway() as gateway:
+        yield gateway
 
 
 @pytest.fixture
