@@ -17,6 +17,8 @@ from sopan.production.settings import load_production_settings
 logger = logging.getLogger("sopan.main")
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# uvicorn's default of 5 s can expire while a process on a busy host is still importing modules.
+PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS = 30
 # The app sends one message on a socket, which holds its access token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
@@ -44,6 +46,7 @@ def run_server() -> None:
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_HEALTH_CHECK_TIMEOUT_SECONDS,
         log_config=None,
         access_log=False,
         server_header=False,

@@ -6,7 +6,6 @@ which input reaches a log: exception messages, and the text arguments of library
 
 import logging
 import traceback
-import warnings
 from collections.abc import Mapping
 
 import psycopg
@@ -17,8 +16,6 @@ from sopan.adapters.sms_sender import SmsDeliveryError
 from sopan.errors import ServiceUnavailableError
 from sopan.request_context import REQUEST_ID
 
-logger = logging.getLogger(__name__)
-
 REDACTED = "[redacted]"
 
 
@@ -27,7 +24,7 @@ def configure_logging() -> None:
     handler.setFormatter(RedactingFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("sopan").setLevel(logging.INFO)
-    warnings.showwarning = _log_warning
+    logging.captureWarnings(True)
 
 
 class RedactingFormatter(logging.Formatter):
@@ -53,6 +50,9 @@ def _format_message(record: logging.LogRecord) -> str:
     if not isinstance(record.msg, str):
         return str(redact_argument(record.msg))
     template = record.msg.strip()
+    if record.name == "py.warnings":
+        # Its location and category only, because a warning's text can quote a spreadsheet cell.
+        return ": ".join(record.getMessage().split(": ")[:2])
     if not record.args:
         # asyncio and uvicorn put object representations and tracebacks on the following lines.
         return template.partition("\n")[0]
@@ -88,15 +88,3 @@ def _describe_error(error: BaseException) -> str:
             return f"{type_name}({error.response.get('Error', {}).get('Code')})"
         case _:
             return type_name
-
-
-def _log_warning(
-    message: Warning | str,
-    category: type[Warning],
-    filename: str,
-    lineno: int,
-    file: object = None,
-    line: object = None,
-) -> None:
-    """Replace `warnings.showwarning`, because `message` can quote a spreadsheet cell."""
-    logger.warning("%s at %s:%d", category.__name__, filename, lineno)

@@ -3,6 +3,7 @@ from contextlib import contextmanager, suppress
 from socketserver import BaseRequestHandler
 from threading import Event, Thread
 
+from tests.integration.processes import wait_until
 from tests.support.loopback_server import LoopbackServer
 
 
@@ -21,8 +22,10 @@ class TcpProxy(LoopbackServer):
     def drop_connections(self):
         """Close all open connections, and every new one until the block ends."""
         self.is_accepting = False
-        for client_socket in list(self.client_sockets):
+        open_sockets = self.client_sockets.copy()
+        for client_socket in open_sockets:
             shut_down_socket(client_socket)
+        wait_until(lambda: self.client_sockets.isdisjoint(open_sockets))
         try:
             yield
         finally:
@@ -35,8 +38,7 @@ class TcpProxy(LoopbackServer):
         try:
             yield
         finally:
-            with self.drop_connections():
-                self.forwarding.set()
+            self.forwarding.set()
 
 
 class ProxyHandler(BaseRequestHandler):

@@ -64,6 +64,7 @@ def test_traceback_has_frames_without_messages(caplog):
         ("library", ("raised %(exc)s", {"exc": NAME}), "raised [redacted]"),
         ("library", (f"callback failed\nhandle: {NAME}",), "callback failed"),
         ("library", (ValueError(NAME),), "ValueError"),
+        ("py.warnings", (f"cell.py:7: UserWarning: {NAME}",), "cell.py:7: UserWarning"),
         ("sopan.events", ("listener failed: %s", ValueError(NAME)), "listener failed: ValueError"),
     ],
 )
