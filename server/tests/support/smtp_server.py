@@ -1,6 +1,7 @@
 import email
 import email.policy
 from collections import deque
+from contextlib import suppress
 from socketserver import StreamRequestHandler
 
 from tests.support.loopback_server import LoopbackServer
@@ -19,10 +20,12 @@ class SmtpServer(LoopbackServer):
 class SmtpHandler(StreamRequestHandler):
     def handle(self):
         self._send_reply("220 ready")
-        for line in self.rfile:
-            command = line.decode("latin-1").strip()
-            self.server.commands.append(command)
-            self._send_reply(self._execute_command(command[:4].upper()))
+        # A client that expects TLS sends binary data, and then resets the connection.
+        with suppress(ConnectionError):
+            for line in self.rfile:
+                command = line.decode("latin-1").strip()
+                self.server.commands.append(command)
+                self._send_reply(self._execute_command(command[:4].upper()))
 
     def _execute_command(self, verb):
         match verb:
