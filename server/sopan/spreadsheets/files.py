@@ -2,6 +2,7 @@
 
 import csv
 import io
+import math
 import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import contextmanager
@@ -150,7 +151,9 @@ def _get_xls_value(cell: xlrd.sheet.Cell, date_mode: int) -> object:
 
 
 def _open_csv(content: bytes) -> Sheet:
-    match = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=math.inf)
+    # `matches.best()` takes a short UTF-8 file with ₹ for Windows-1252.
+    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     text = str(match)
     if match is None or OTHER_FORMAT_PATTERN.match(text):
         raise UnsupportedMediaTypeError(

@@ -11,6 +11,7 @@ from tests.spreadsheets.builders import (
     IMRAN,
     build_compound_file,
     build_csv,
+    build_leads_csv,
     build_xls,
     build_xlsx,
     fetch_stored_values,
@@ -66,6 +67,11 @@ def test_file_format_does_not_change_the_result(manager_client, variant):
         ("José D’Souza", "+918123400001", "500000.00"),
         ("Imran Shaikh", "+918123400002", "1250000.00"),
     ]
+
+
+@pytest.mark.parametrize("cells", [{"Amount": "₹5,00,000"}, {"Mobile": "\u202a8123400001\u202c"}])
+def test_short_utf_8_file_is_not_read_as_windows_1252(manager_client, cells):
+    assert import_file(manager_client, build_leads_csv(cells))["importedRowCount"] == 1
 
 
 @pytest.mark.parametrize("build_file", [build_xls, lambda rows: build_xlsx({"Leads": rows})])
