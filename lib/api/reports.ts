@@ -1,0 +1,22 @@
+import type { ApiClient } from "./client";
+import { fetchItems } from "./fetchItems";
+import type { MemberWorkload, Schemas, UnattendedFilters, YearlyFlow } from "./types";
+
+export function getWorkload(client: ApiClient): Promise<MemberWorkload[]> {
+  return fetchItems(client, { url: "/reports/workload" });
+}
+
+export function listUnattended(
+  client: ApiClient,
+  params: UnattendedFilters & { cursor: string | null; limit?: number },
+): Promise<Schemas["UnattendedPage"]> {
+  return client.sendRequest({ url: "/reports/unattended", params });
+}
+
+export function getYearlyFlow(
+  client: ApiClient,
+  year: number,
+  startMonth: number,
+): Promise<YearlyFlow> {
+  return client.sendRequest({ url: "/reports/yearly-flow", params: { year, startMonth } });
+}

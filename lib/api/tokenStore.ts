@@ -1,0 +1,31 @@
+import type { SecureStorage } from "@/lib/device/types";
+
+import type { TokenPair } from "./types";
+
+const STORAGE_KEY = "sopan.tokens";
+
+export interface TokenStore {
+  loadTokens(): Promise<void>;
+  getTokens(): TokenPair | null;
+  saveTokens(tokens: TokenPair): Promise<void>;
+  clearTokens(): Promise<void>;
+}
+
+export function createTokenStore(secureStorage: SecureStorage): TokenStore {
+  let currentTokens: TokenPair | null = null;
+
+  return {
+    async loadTokens() {
+      currentTokens = JSON.parse((await secureStorage.getItem(STORAGE_KEY)) ?? "null");
+    },
+    getTokens: () => currentTokens,
+    async saveTokens(tokens) {
+      currentTokens = tokens;
+      await secureStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
+    },
+    async clearTokens() {
+      currentTokens = null;
+      await secureStorage.deleteItem(STORAGE_KEY);
+    },
+  };
+}
