@@ -1,0 +1,40 @@
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+
+import { useServices } from "@/context/ServicesContext";
+import { ApiError } from "@/lib/api/ApiError";
+import { FileError } from "@/lib/documents/FileError";
+
+export interface Action<Argument = void> {
+  run(argument: Argument): void;
+  isPending: boolean;
+  error: Error | null;
+}
+
+/** Tracks the progress and failure of what a button does, and ignores a second tap meanwhile. */
+export function useAction<Argument = void>(
+  perform: (argument: Argument) => Promise<unknown>,
+): Action<Argument> {
+  const { crashReporter } = useServices().device;
+  // `isPending` changes only at the next render, which a quick second tap can precede.
+  const isRunningRef = useRef(false);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (argument: Argument) => perform(argument),
+    gcTime: 0,
+    onError: (cause) => {
+      const isExpected = cause instanceof ApiError || cause instanceof FileError;
+      if (!isExpected) crashReporter.reportError(cause);
+    },
+    onSettled: () => {
+      isRunningRef.current = false;
+    },
+  });
+
+  function run(argument: Argument): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutate(argument);
+  }
+
+  return { run, isPending, error };
+}
