@@ -1,0 +1,8 @@
+import type { NativeStackNavigationOptions } from "expo-router";
+
+import { colors } from "@/constants/theme";
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};
