@@ -1,4 +1,5 @@
 import secrets
+from pathlib import Path
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -16,10 +17,12 @@ from sopan.settings import Settings
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
 
-def create_dev_app() -> FastAPI:
+def create_dev_app(
+    database_url: str | None = None, data_directory: Path = DATA_DIRECTORY
+) -> FastAPI:
     settings = Settings(
-        database_url=get_database_url(),
-        secret_key=load_secret_key(),
+        database_url=database_url or get_database_url(),
+        secret_key=load_secret_key(data_directory),
         code_sends_per_address_per_hour=100_000,
     )
     job_context = JobContext(
@@ -27,7 +30,7 @@ def create_dev_app() -> FastAPI:
         sms_sender=ConsoleSmsSender(),
         mail_sender=ConsoleMailSender(),
     )
-    storage = LocalDocumentStorage(settings, DATA_DIRECTORY / "documents")
+    storage = LocalDocumentStorage(settings, data_directory / "documents")
     adapters = Adapters(job_queue=InlineJobQueue(job_context), document_storage=storage)
     app = create_app(settings, adapters)
     app.include_router(storage.router)
@@ -42,10 +45,10 @@ def create_dev_app() -> FastAPI:
     return app
 
 
-def load_secret_key() -> SecretStr:
+def load_secret_key(data_directory: Path) -> SecretStr:
     """Return this checkout's random key. It is kept on disk, so a restart signs nobody out."""
-    key_path = DATA_DIRECTORY / "secret-key"
+    key_path = data_directory / "secret-key"
     if not key_path.exists():
-        DATA_DIRECTORY.mkdir(exist_ok=True)
+        data_directory.mkdir(exist_ok=True)
         key_path.write_text(secrets.token_hex(32))
     return SecretStr(key_path.read_text())
