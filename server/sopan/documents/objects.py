@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.orm import Session
 
 from sopan.adapters.document_storage import DocumentStorage
-from sopan.models.document import UnreferencedObject
+from sopan.models import UnreferencedObject
 
 
 def generate_storage_key() -> str:

@@ -21,7 +21,7 @@ from sopan.documents.objects import delete_unreferenced_object, generate_storage
 from sopan.documents.service import DocumentNotFoundError
 from sopan.documents.validation import FILE_HEADER_BYTES, check_file_signature, check_file_size
 from sopan.errors import ConflictError, ErrorCode, ForbiddenError, ServiceUnavailableError
-from sopan.models.document import Document, UnreferencedObject
+from sopan.models import Document, UnreferencedObject
 from sopan.settings import Settings
 
 UPLOAD_AUDIENCE = "upload"

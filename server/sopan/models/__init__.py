@@ -9,7 +9,7 @@ from sopan.models.application import (
 from sopan.models.auth import AuthSession, FailedCodeAttempt, OneTimeCode
 from sopan.models.base import Base
 from sopan.models.catalog import CatalogEntry, Lender, LoanType
-from sopan.models.document import Document, DocumentType
+from sopan.models.document import Document, DocumentType, UnreferencedObject
 from sopan.models.follow_up import FollowUp
 from sopan.models.member import Language, Member, Role
 from sopan.models.organisation import Organisation
@@ -39,4 +39,5 @@ __all__ = [
     "Organisation",
     "Role",
     "SpreadsheetImport",
+    "UnreferencedObject",
 ]

@@ -7,8 +7,7 @@ from sopan.adapters.document_storage import DocumentStorage
 from sopan.auth.codes import ATTEMPT_WINDOW, SEND_WINDOW
 from sopan.clock import get_now
 from sopan.documents.objects import delete_unreferenced_object
-from sopan.models import AuthSession, FailedCodeAttempt, OneTimeCode
-from sopan.models.document import Document, UnreferencedObject
+from sopan.models import AuthSession, Document, FailedCodeAttempt, OneTimeCode, UnreferencedObject
 
 UNCONFIRMED_DOCUMENT_LIFETIME = timedelta(hours=24)
 # Longer than any write to storage, so that an upload in progress keeps its object.
