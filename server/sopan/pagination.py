@@ -42,11 +42,11 @@ def fetch_page(
     if len(rows) > parameters.limit:
         rows.pop()
         timestamp_column, id_column = sort_columns
-        next_cursor = _encode_cursor(rows[-1][timestamp_column.key], rows[-1][id_column.key])
+        next_cursor = encode_cursor(rows[-1][timestamp_column.key], rows[-1][id_column.key])
     return Page(items=[item_type.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
-def _encode_cursor(timestamp: datetime, row_id: UUID) -> str:
+def encode_cursor(timestamp: datetime, row_id: UUID) -> str:
     return base64.urlsafe_b64encode(f"{timestamp.isoformat()}|{row_id}".encode()).decode()
 
 
