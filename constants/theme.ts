@@ -51,7 +51,7 @@ export const fontFamilies = {
   },
 } as const;
 
-export const lineHeightRatios = { latin: 1.28, devanagari: 1.5 } as const;
+export const lineHeightRatios = { latin: 1.25, devanagari: 1.5 } as const;
 
 export const textVariants = {
   display: { fontSize: 34, weight: "bold" },

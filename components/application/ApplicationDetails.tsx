@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { ListCard } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Flex";
+import { Fill, Row } from "@/components/ui/Flex";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { colors, spacing } from "@/constants/theme";
 import { useApplication } from "@/hooks/useApplication";
@@ -68,15 +68,17 @@ function DetailRow({ label, value }: { label: string; value: string | null }): R
       <AppText color={colors.textSecondary} style={styles.label}>
         {label}
       </AppText>
-      {value ? (
-        <AppText selectable variant="strong" style={styles.value}>
-          {value}
-        </AppText>
-      ) : (
-        <AppText color={colors.textSecondary} style={styles.value}>
-          {t("common.notAdded")}
-        </AppText>
-      )}
+      <Fill>
+        {value ? (
+          <AppText selectable variant="strong" style={styles.value}>
+            {value}
+          </AppText>
+        ) : (
+          <AppText color={colors.textSecondary} style={styles.value}>
+            {t("common.notAdded")}
+          </AppText>
+        )}
+      </Fill>
     </Row>
   );
 }
@@ -84,5 +86,5 @@ function DetailRow({ label, value }: { label: string; value: string | null }): R
 const styles = StyleSheet.create({
   row: { minHeight: 46, paddingVertical: spacing.sm },
   label: { maxWidth: "45%" },
-  value: { flex: 1, textAlign: "right" },
+  value: { textAlign: "right" },
 });

@@ -6,6 +6,7 @@ import { Field } from "@/components/form/Field";
 import { ActionTile } from "@/components/ui/ActionTile";
 import { ListCard } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Flex";
+import { RevealedContent } from "@/components/ui/FormScrollView";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { ErrorNotice, Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -99,35 +100,37 @@ export function UploadSheet({
           />
         </Row>
       </Field>
-      {isCameraDenied && (
-        <Notice
-          icon="camera-outline"
-          message={t("documents.cameraDenied")}
-          action={{ label: t("common.openSettings"), onPress: device.openSettings }}
-        />
-      )}
-      <ErrorNotice error={addition.error} />
-      {refusedFiles.map(({ name, error }, index) => (
-        <Notice
-          key={index}
-          icon="alert-circle-outline"
-          color={colors.danger}
-          message={joinParts(name, formatError(error, t))}
-        />
-      ))}
-      {preparedFiles.length > 0 && (
-        <ListCard>
-          {preparedFiles.map((file, index) => (
-            <FilePreview
-              key={file.id}
-              file={file}
-              position={index + 1}
-              onRemove={() => removeFile(file.id)}
-            />
-          ))}
-        </ListCard>
-      )}
-      {addition.isPending && <Skeleton cardHeights={[72]} />}
+      <RevealedContent>
+        {isCameraDenied && (
+          <Notice
+            icon="camera-outline"
+            message={t("documents.cameraDenied")}
+            action={{ label: t("common.openSettings"), onPress: device.openSettings }}
+          />
+        )}
+        <ErrorNotice error={addition.error} />
+        {refusedFiles.map(({ name, error }, index) => (
+          <Notice
+            key={index}
+            icon="alert-circle-outline"
+            color={colors.danger}
+            message={joinParts(name, formatError(error, t))}
+          />
+        ))}
+        {preparedFiles.length > 0 && (
+          <ListCard>
+            {preparedFiles.map((file, index) => (
+              <FilePreview
+                key={file.id}
+                file={file}
+                position={index + 1}
+                onRemove={() => removeFile(file.id)}
+              />
+            ))}
+          </ListCard>
+        )}
+        {addition.isPending && <Skeleton cardHeights={[72]} />}
+      </RevealedContent>
     </FormSheet>
   );
 }

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   indicator: {
     alignItems: "center",
     justifyContent: "center",
-    width: 52,
+    width: 48,
     height: 30,
     borderRadius: radii.tile,
   },

@@ -31,7 +31,7 @@ export function OfflineBanner(): ReactNode {
           {t("offline.title")}
         </AppText>
         {time ? (
-          <Caption color={colors.onPrimary}>{` · ${t("offline.dataAsOf", { time })}`}</Caption>
+          <Caption color={colors.onPrimary}>{t("offline.dataAsOf", { time })}</Caption>
         ) : null}
       </Row>
       {unsentCount > 0 && (
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.primary,
   },
-  message: { flex: 1, flexWrap: "wrap", gap: 0 },
+  message: { flex: 1, flexWrap: "wrap", rowGap: 0 },
 });

@@ -81,6 +81,7 @@ export function EmptyStatusTab({
   }
   return (
     <EmptyState
+      isCompact
       icon="search-outline"
       color={colors.neutral}
       title={

@@ -64,14 +64,14 @@ export function StatusTabs({ summaries, selectedStatus, onSelect }: StatusTabsPr
 const styles = StyleSheet.create({
   // Tabs that do not fit scroll to the edge of the screen.
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  tabs: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  tabs: { flexGrow: 1, gap: 3, paddingHorizontal: spacing.lg },
   tab: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    minWidth: 48,
+    minWidth: 42,
     minHeight: 55,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },

@@ -43,9 +43,8 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
   return (
     <ListRow
       leading={<Avatar name={member.name} />}
-      title={member.name}
+      title={joinParts(member.name, isCurrentMember && t("team.you"))}
       subtitle={subtitle}
-      value={isCurrentMember ? t("team.you") : undefined}
       onPress={openMenu}
     />
   );

@@ -53,15 +53,19 @@ function ActivityRow({ activity }: { activity: Activity }): ReactNode {
             {detail}
           </AppText>
         ) : null}
-        <Caption>
-          {joinParts(activity.actorName, formatDayAndTime(activity.createdAt, now, t))}
-        </Caption>
+        <Row gap="xs" style={styles.footer}>
+          <Caption style={styles.author}>
+            {joinParts(activity.actorName, formatDayAndTime(activity.createdAt, now, t))}
+          </Caption>
+          <QueuedBadge id={activity.id} />
+        </Row>
       </Fill>
-      <QueuedBadge id={activity.id} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", gap: 10, paddingVertical: 11 },
+  footer: { flexWrap: "wrap", justifyContent: "space-between" },
+  author: { flexShrink: 1 },
 });

@@ -38,6 +38,21 @@ export function FieldGroup({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Scrolls into view whenever its size changes, for results that can appear below the fold. */
+export function RevealedContent({ children }: PropsWithChildren): ReactNode {
+  const revealField = useRevealField();
+  const contentRef = useRef<View>(null);
+  return (
+    <View
+      ref={contentRef}
+      onLayout={() => revealField?.(contentRef.current)}
+      style={styles.revealed}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface FormScrollViewProps extends PropsWithChildren {
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -88,6 +103,7 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
+  revealed: { gap: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

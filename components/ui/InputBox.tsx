@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     fontSize: textVariants.input.fontSize,
     includeFontPadding: false,
   },
-  multiline: { minHeight: 68, maxHeight: 160, paddingVertical: 11, textAlignVertical: "top" },
+  multiline: { minHeight: 104, maxHeight: 160, paddingVertical: 11, textAlignVertical: "top" },
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, durationsMs, radii, shadows, spacing } from "@/constants/theme";
@@ -13,9 +13,8 @@ const TOAST_KINDS = {
   success: { icon: "checkmark-circle", backgroundColor: colors.success, durationMs: 2_500 },
   error: { icon: "alert-circle", backgroundColor: colors.danger, durationMs: 5_000 },
 } as const;
-/** Clears the tab bar and the floating button above it. */
-const BOTTOM_OFFSET = 144;
 
+/** Sits over the header, where it hides neither the new content nor a sheet. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -31,8 +30,8 @@ export function ToastHost(): ReactNode {
   return (
     <Animated.View
       role="status"
-      entering={FadeInDown.duration(durationsMs.short)}
-      style={[styles.toast, { backgroundColor, bottom: insets.bottom + BOTTOM_OFFSET }]}
+      entering={FadeInUp.duration(durationsMs.short)}
+      style={[styles.toast, { backgroundColor, top: insets.top + 10 }]}
     >
       <Icon name={icon} color={colors.onPrimary} />
       <AppText variant="strong" color={colors.onPrimary} style={styles.message}>
@@ -45,11 +44,12 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    alignSelf: "center",
+    left: spacing.lg,
+    right: spacing.lg,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    maxWidth: "90%",
+    minHeight: 54,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.button,

@@ -13,7 +13,7 @@ export function YearTotals({ flow }: { flow: YearlyFlow }): ReactNode {
   const { t } = useTranslation();
   return (
     <SummaryCard>
-      <Row style={styles.totals}>
+      <Row gap="md" style={styles.totals}>
         <Total label={t("yearlyFlow.created")} value={groupDigits(flow.createdCount)} />
         <Total label={t("statuses.disbursed")} value={groupDigits(flow.disbursedCount)} />
         <Total

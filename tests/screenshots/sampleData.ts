@@ -97,7 +97,7 @@ function buildHistory(data) {
   const rows = Array.from({ length: 260 }, (_, index) => {
     const isOpen = index < 44;
     const status = isOpen ? getItem(openStatuses, index) : "Disbursed";
-    const ageDays = isOpen ? 1 + (index % 11) : 30 + ((index * index * 7) % 700);
+    const ageDays = isOpen ? 1 + (index % 11) : 30 + ((index * index * 13) % 677);
     const amount = getItem(data.amounts, index + (index >> 2));
     return [
       getItem(data.borrowers, index),

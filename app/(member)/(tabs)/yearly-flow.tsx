@@ -49,7 +49,7 @@ export default function YearlyFlowScreen(): ReactNode {
 
   return (
     <Screen>
-      <TabHeader title={t("yearlyFlow.title")}>
+      <TabHeader title={t("tabs.yearlyFlow")}>
         <YearSelector
           label={label}
           hasNext={yearOffset < 0}
