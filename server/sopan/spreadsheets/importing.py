@@ -89,6 +89,7 @@ def _copy_applications(
     imported_at = spreadsheet_import.created_at
     with connection.cursor() as cursor, cursor.copy(COPY_APPLICATIONS) as copy:
         for row in plan.ready_rows:
+            created_at = row.created_at or imported_at
             copy.write_row(
                 (
                     uuid4(),
@@ -98,9 +99,9 @@ def _copy_applications(
                     plan.loan_types.find_id(row.loan_type_name),
                     plan.lenders.find_id(row.lender_name),
                     plan.assignees.find_id(row.assignee_name) or plan.assignees.default_id,
-                    row.created_at or imported_at,
+                    created_at,
                     imported_at,
-                    imported_at,
+                    created_at,
                     *get_row_values(row),
                 )
             )

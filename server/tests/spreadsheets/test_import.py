@@ -130,3 +130,9 @@ def test_failed_import_stores_nothing(manager_client, factory, monkeypatch):
         import_file(manager_client, build_leads_csv({}))
 
     assert (factory.count_rows(Application), factory.count_rows(LoanType)) == (0, 0)
+
+
+def test_old_open_row_is_unattended(manager_client):
+    import_file(manager_client, build_leads_csv({"Date": "2025-01-15"}))
+
+    assert manager_client.get("/reports/unattended").json()["totalCount"] == 1
