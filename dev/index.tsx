@@ -12,6 +12,7 @@ import { browserFiles } from "./standIns/files";
 import { isPermissionGranted } from "./standIns/permissions";
 import { createBrowserReminders } from "./standIns/reminders";
 import { showSystemBanner } from "./standIns/systemBanner";
+import { suppressClicksAfterDrags } from "./standIns/touch";
 
 const device: DeviceServices = {
   secureStorage: {
@@ -29,4 +30,5 @@ const device: DeviceServices = {
 };
 const apiUrl = validateApiUrl(process.env.EXPO_PUBLIC_API_URL, false);
 
+suppressClicksAfterDrags();
 registerRootComponent(() => <AppRoot apiUrl={apiUrl} device={device} />);

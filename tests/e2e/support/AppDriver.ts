@@ -30,6 +30,14 @@ export class AppDriver {
     await this.fillField("6-digit code", readLatestCode(phone));
   }
 
+  async fillApplicationForm(name, phone) {
+    await this.fillField("Borrower name", name);
+    await this.fillField("Mobile number", phone);
+    await this.fillField("Amount requested", "12,50,000");
+    await this.tapRow("Loan type");
+    await this.chooseOption("Home loan");
+  }
+
   setStorageItem(key, value) {
     return this.page.evaluate((entry) => localStorage.setItem(entry.key, entry.value), {
       key,
@@ -40,6 +48,11 @@ export class AppDriver {
   /** Fails every API request, while the preview's own files still load. */
   blockServer() {
     return this.page.route(`${API_URL}/**`, (route) => route.abort());
+  }
+
+  /** Lets the next request to `url` reach the server, and then fails it. */
+  dropNextResponse(url) {
+    return this.page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   }
 
   async limitUploadSpeed(bytesPerSecond) {
