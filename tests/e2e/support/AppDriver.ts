@@ -11,9 +11,10 @@ export class AppDriver {
     await this.page.goto(APP_URL + path);
   }
 
-  /** Opens the app as if `member` had signed in earlier. */
+  /** Opens the app as if `member` had just signed in. */
   async openAs(member, path = "/") {
     await this.page.goto(`${APP_URL}/metadata.json`);
+    await this.page.evaluate(() => localStorage.removeItem("sopan.cache"));
     await this.setStorageItem("sopan.tokens", JSON.stringify(member.tokens));
     await this.setStorageItem(
       "sopan.session",
