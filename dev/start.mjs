@@ -57,7 +57,12 @@ function startServer() {
 }
 
 function startExpo(port, { env, ...options }) {
-  const offlineEnv = { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1", EXPO_NO_TELEMETRY: "1" };
+  // Headless mode skips the download of the standalone debugger.
+  const offlineEnv = {
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1",
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_UNSTABLE_HEADLESS: "1",
+  };
   startChild(process.execPath, [EXPO_CLI_PATH, "start", "--port", port], {
     ...options,
     env: { ...offlineEnv, ...env },
@@ -87,13 +92,16 @@ if (await startServer()) {
   printAddressesAndLogins();
   startExpo(PREVIEW_PORT, {
     cwd: import.meta.dirname,
-    env: { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}`, EXPO_UNSTABLE_HEADLESS: "1" },
+    env: { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}` },
     stdio: ["ignore", "ignore", "inherit"],
   });
   // This one owns the terminal, where it draws the QR code and reads its keyboard commands.
   startExpo(METRO_PORT, {
     cwd: path.dirname(import.meta.dirname),
-    env: { SOPAN_API_URL: `http://${LAN_ADDRESS}:${SERVER_PORT}` },
+    env: {
+      SOPAN_API_URL: `http://${LAN_ADDRESS}:${SERVER_PORT}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: LAN_ADDRESS,
+    },
     stdio: "inherit",
   });
 }
