@@ -16,8 +16,6 @@ export async function signIn(
   request: Schemas["SignInRequest"],
 ): Promise<void> {
   const { member, ...tokens } = await verifyCode(services.client, request);
-  // A response that arrived after the previous member's sign-out may have refilled the cache.
-  await clearCache(services.queryClient);
   await services.tokenStore.saveTokens(tokens);
   useSessionStore.setState({ member });
 }
@@ -28,10 +26,10 @@ export async function signOut(services: AppServices, memberId: string): Promise<
   // Without a network the tokens stay valid on the server, but no copy of them remains.
   if (tokens) void Promise.allSettled([revokeTokens(services.client, tokens.refreshToken)]);
   removeMemberWrites(memberId);
-  await Promise.all(
-    getMemberUploads(memberId).map((upload) => discardUpload(services.device.files, upload)),
-  );
-  await endSession(services);
+  await Promise.all([
+    ...getMemberUploads(memberId).map((upload) => discardUpload(services.device.files, upload)),
+    endSession(services),
+  ]);
 }
 
 /** Returns to sign-in after a refused refresh. Unsent items wait for the same member. */
@@ -40,7 +38,8 @@ export async function expireSession(services: AppServices): Promise<void> {
   await endSession(services);
 }
 
-async function endSession({ tokenStore, queryClient, device }: AppServices): Promise<void> {
+/** Removes all but the unsent items. The steps run in parallel, so a failed one stops no other. */
+export async function endSession({ tokenStore, queryClient, device }: AppServices): Promise<void> {
   useSessionStore.setState({ member: null });
   removeAllSheets();
   await Promise.all([

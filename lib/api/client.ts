@@ -1,4 +1,11 @@
-import { type AxiosInstance, type AxiosRequestConfig, create, isAxiosError, isCancel } from "axios";
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+  isCancel,
+} from "axios";
 
 import { isOnline, setServerReachable } from "@/lib/stores/networkStore";
 
@@ -21,7 +28,7 @@ export interface ApiClient {
   sendPublicRequest<Body>(config: AxiosRequestConfig): Promise<Body>;
   /**
    * Sends a request as the signed-in member, and repeats it once after a silent refresh.
-   * While the app is offline it rejects at once.
+   * Rejects at once while the app is offline, and with a 401 if the session ends meanwhile.
    */
   sendRequest<Body>(config: AxiosRequestConfig): Promise<Body>;
   /** Replaces `expiredTokens`. Parallel callers share one request. */
@@ -40,26 +47,33 @@ export function createApiClient(
     return (await http.request<Body>(config)).data;
   }
 
-  function sendWithTokens<Body>(config: AxiosRequestConfig, tokens: TokenPair): Promise<Body> {
-    const headers = { ...config.headers, Authorization: `Bearer ${tokens.accessToken}` };
-    return sendPublicRequest({ ...config, headers });
+  /** Throws once the session has ended, also if another member has signed in since. */
+  function requireTokens(sessionNumber: number): TokenPair {
+    const tokens = tokenStore.getTokens();
+    if (!tokens || sessionNumber !== tokenStore.getSessionNumber()) {
+      throw new ApiError(401, "invalid_token");
+    }
+    return tokens;
   }
 
-  function requireTokens(): TokenPair {
-    const tokens = tokenStore.getTokens();
-    if (!tokens) throw new ApiError(401, "invalid_token");
-    return tokens;
+  function sendInSession<Body>(config: AxiosRequestConfig, sessionNumber: number): Promise<Body> {
+    const { accessToken } = requireTokens(sessionNumber);
+    const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
+    const request = sendPublicRequest<Body>({ ...config, headers });
+    // The caller would put a late response in the next member's cache.
+    return request.finally(() => requireTokens(sessionNumber));
   }
 
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
     if (!isOnline()) throw createOfflineError();
-    const tokens = requireTokens();
+    const sessionNumber = tokenStore.getSessionNumber();
+    const tokens = requireTokens(sessionNumber);
     try {
-      return await sendWithTokens(config, tokens);
+      return await sendInSession(config, sessionNumber);
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
       await refreshTokens(tokens);
-      return sendWithTokens(config, requireTokens());
+      return sendInSession(config, sessionNumber);
     }
   }
 
@@ -98,8 +112,19 @@ function createHttpClient(apiUrl: string): AxiosInstance {
       if (isCancel(error)) throw error;
       setServerReachable(response !== undefined && !GATEWAY_STATUSES.includes(response.status));
       if (!response) throw createOfflineError();
-      throw createResponseError(response.status, response.data, response.headers["retry-after"]);
+      throw createResponseError(
+        response.status,
+        getErrorBody(response),
+        response.headers["retry-after"],
+      );
     },
   );
   return http;
+}
+
+/** axios leaves the body of a failed download as bytes, even if it is JSON. */
+function getErrorBody({ config, headers, data }: AxiosResponse): unknown {
+  const isUndecodedJson =
+    config.responseType === "arraybuffer" && headers["content-type"] === "application/json";
+  return isUndecodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
