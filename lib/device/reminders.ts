@@ -1,3 +1,4 @@
+import { isFuture } from "date-fns/isFuture";
 import { applicationId as packageName } from "expo-application";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import * as Notifications from "expo-notifications";
@@ -20,6 +21,16 @@ export function createNativeReminders(): ReminderService {
   });
   const hasExactAlarmSetting =
     Platform.OS === "android" && Platform.Version >= ANDROID_12_API_LEVEL;
+  // A force-stop cancels the app's alarms, and expo-notifications still lists them as scheduled.
+  let areAlarmsStale = Platform.OS === "android";
+
+  async function openExactAlarmSettings(): Promise<void> {
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+      data: `package:${packageName}`,
+    });
+    // An alarm that was set before the permission was granted stays inexact.
+    areAlarmsStale = true;
+  }
 
   return {
     async createChannel(name) {
@@ -36,19 +47,14 @@ export function createNativeReminders(): ReminderService {
       await Notifications.requestPermissionsAsync();
     },
     async getScheduledReminders() {
-      return (await Notifications.getAllScheduledNotificationsAsync()).map(parseReminder);
+      const reminders = (await Notifications.getAllScheduledNotificationsAsync()).map(
+        parseReminder,
+      );
+      if (areAlarmsStale) await resetAlarms(reminders);
+      areAlarmsStale = false;
+      return reminders;
     },
-    async scheduleReminder({ id, applicationId, dueAt, title, body }) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { applicationId, dueAt } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: new Date(dueAt),
-          channelId: CHANNEL_ID,
-        },
-      });
-    },
+    scheduleReminder,
     cancelReminder: (id) => Notifications.cancelScheduledNotificationAsync(id),
     async removeAllReminders() {
       await Notifications.cancelAllScheduledNotificationsAsync();
@@ -57,6 +63,31 @@ export function createNativeReminders(): ReminderService {
     addTapListener,
     openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : null,
   };
+}
+
+/** Replaces a scheduled reminder that has the same id. */
+async function scheduleReminder({
+  id,
+  applicationId,
+  dueAt,
+  title,
+  body,
+}: Reminder): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { applicationId, dueAt } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: new Date(dueAt),
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+async function resetAlarms(reminders: Reminder[]): Promise<void> {
+  for (const reminder of reminders) {
+    if (isFuture(reminder.dueAt)) await scheduleReminder(reminder);
+  }
 }
 
 function addTapListener(listener: (applicationId: string) => void): () => void {
@@ -69,12 +100,6 @@ function addTapListener(listener: (applicationId: string) => void): () => void {
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
   handleResponse(Notifications.getLastNotificationResponse());
   return () => subscription.remove();
-}
-
-async function openExactAlarmSettings(): Promise<void> {
-  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-    data: `package:${packageName}`,
-  });
 }
 
 function parseReminder({ identifier, content }: Notifications.NotificationRequest): Reminder {

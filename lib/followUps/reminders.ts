@@ -1,3 +1,4 @@
+import { isFuture } from "date-fns/isFuture";
 import type { TFunction } from "i18next";
 import { shallow } from "zustand/shallow";
 
@@ -17,12 +18,18 @@ export function syncReminders(
     await service.createChannel(t("reminders.channelName"));
 
     const scheduledReminders = await service.getScheduledReminders();
+    const scheduledIds = new Set(scheduledReminders.map(({ id }) => id));
     const expectedReminders = followUps
-      .filter(({ dueAt }) => Date.parse(dueAt) > Date.now())
+      .filter(({ dueAt }) => isFuture(dueAt))
       .slice(0, MAX_REMINDER_COUNT)
       .map((followUp) => buildReminder(followUp, t));
+    // Android fires an inexact alarm late, so a reminder that is past its time can be pending.
+    const delayedReminders = followUps
+      .filter(({ id, dueAt }) => scheduledIds.has(id) && !isFuture(dueAt))
+      .map((followUp) => buildReminder(followUp, t));
+    const validReminders = [...expectedReminders, ...delayedReminders];
 
-    for (const { id } of subtractReminders(scheduledReminders, expectedReminders)) {
+    for (const { id } of subtractReminders(scheduledReminders, validReminders)) {
       await service.cancelReminder(id);
     }
     for (const reminder of subtractReminders(expectedReminders, scheduledReminders)) {
