@@ -15,12 +15,26 @@ const NOTIFIER = {
 /** Their messages hold only identifiers and codes. Any other can quote a URL or typed text. */
 const SAFE_ERROR_CLASSES = ["ApiError", "ReferenceError", "TypeError"];
 
+const CONSOLE_REPORTER: CrashReporter = {
+  setMember: () => undefined,
+  reportError: (error) => console.error(error),
+};
+
 /** Without `apiKey`, errors only reach the console. */
 export function createCrashReporter(apiKey: string | undefined): CrashReporter {
   // Bugsnag subscribes to NetInfo, which by default polls a Google URL.
   configureNetInfo({ reachabilityShouldRun: () => false });
-  if (!apiKey) return { setMember: () => undefined, reportError: (error) => console.error(error) };
+  if (!apiKey) return CONSOLE_REPORTER;
+  try {
+    return startBugsnag(apiKey);
+  } catch (error) {
+    // `Bugsnag.start` throws if the keystore is unreadable, and the app must still open.
+    console.error(error);
+    return CONSOLE_REPORTER;
+  }
+}
 
+function startBugsnag(apiKey: string): CrashReporter {
   const client = Bugsnag.start({
     apiKey,
     autoTrackSessions: false,
@@ -29,6 +43,7 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
     logger: null,
     onError: async (event) => {
       removeBorrowerData(event);
+      removeDeviceId(event);
       await sendReportOnce(apiKey, event);
       // Cancels the library's own delivery, which stores the reports that it cannot send.
       return false;
@@ -47,7 +62,15 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
 function removeBorrowerData(event: Event): void {
   for (const error of event.errors) {
     if (!SAFE_ERROR_CLASSES.includes(error.errorClass)) error.errorMessage = "[removed]";
+    // The library parses a line of the message that begins with "at" as a stack frame.
+    error.stacktrace = error.stacktrace.filter(({ columnNumber }) => columnNumber !== undefined);
   }
+}
+
+/** The library generates a permanent id, which is also its user id while nobody is signed in. */
+function removeDeviceId(event: Event): void {
+  if (event.getUser().id === event.device.id) event.setUser();
+  delete event.device.id;
 }
 
 async function sendReportOnce(apiKey: string, event: Event): Promise<void> {
