@@ -14,6 +14,8 @@ const PENDING_DIRECTORY_NAME = "pending-uploads";
 const VIEWED_DIRECTORY_NAME = "viewed-files";
 /** Where the Expo modules of these names put their output, within the cache directory. */
 const PICKER_DIRECTORY_NAMES = ["ImagePicker", "DocumentPicker", "ImageManipulator"];
+/** expo-file-system writes an upload's body here on iOS, and leaves it if the app is killed. */
+const UPLOAD_BODY_DIRECTORY_NAME = "uploads";
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 export const nativeFiles: FileService = {
@@ -64,7 +66,10 @@ export const nativeFiles: FileService = {
     await shareAsync(file.uri, { mimeType });
   },
 
-  clearViewedFiles: async () => deleteIfPresent(new Directory(Paths.cache, VIEWED_DIRECTORY_NAME)),
+  async clearViewedFiles() {
+    deleteIfPresent(new Directory(Paths.cache, VIEWED_DIRECTORY_NAME));
+    deleteIfPresent(new Directory(Paths.cache, UPLOAD_BODY_DIRECTORY_NAME));
+  },
 
   async clearPickedFiles() {
     PICKER_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));

@@ -70,7 +70,7 @@ export interface FileService {
   appendFormFile(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
   openPdf(url: string): Promise<void>;
   shareFile(content: ArrayBuffer, fileName: string, mimeType: string): Promise<void>;
-  /** Deletes the copies made by `openPdf` and `shareFile`. */
+  /** Deletes the copies made by `openPdf`, `shareFile` and `uploadFile`. */
   clearViewedFiles(): Promise<void>;
   /** Deletes the copies made by the pickers and the image manipulator. */
   clearPickedFiles(): Promise<void>;

@@ -21,11 +21,11 @@ export async function enqueueUploads(
       uploads.push({ ...target, id, mimeType, sizeBytes, fileName, failure: null });
       await files.storePendingFile(uri, fileName);
     }
+    await appendUploads(uploads);
   } catch {
-    await Promise.all(uploads.map(({ fileName }) => files.deletePendingFile(fileName)));
+    await Promise.allSettled(uploads.map((upload) => discardUpload(files, upload)));
     throw new FileError("notStored");
   }
-  appendUploads(uploads);
 }
 
 export async function discardUpload(files: FileService, upload: PendingUpload): Promise<void> {

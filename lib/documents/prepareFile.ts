@@ -7,6 +7,7 @@ import type { UploadMimeType } from "@/lib/stores/uploadStore";
 
 import { FileError } from "./FileError";
 
+const UNKNOWN_MIME_TYPE = "application/octet-stream";
 const PDF_SIGNATURE = "%PDF-";
 /** PDF readers accept other bytes before the signature, and some banks write them. */
 const PDF_HEADER_BYTES = 1024;
@@ -44,19 +45,26 @@ export async function prepareFiles(
 async function prepareFile(files: FileService, file: LocalFile): Promise<PreparedFile> {
   const header = await files.readFirstBytes(file.uri, PDF_HEADER_BYTES);
   const isPdf = String.fromCharCode(...header).includes(PDF_SIGNATURE);
-  if (!isPdf && !file.mimeType.startsWith("image/")) {
-    throw new FileError("unsupportedType", await files.getFileSize(file.uri));
-  }
-
-  const uri = isPdf ? file.uri : await convertToJpeg(file.uri);
+  const uri = isPdf ? file.uri : await prepareImage(files, file);
   const sizeBytes = await files.getFileSize(uri);
   if (sizeBytes > MAX_FILE_BYTES) throw new FileError("tooLarge", sizeBytes);
   const mimeType = isPdf ? "application/pdf" : "image/jpeg";
   return { id: randomUUID(), uri, name: file.name, mimeType, sizeBytes };
 }
 
+/** Returns the URI of a JPEG. A file of unknown type counts as an image if it decodes. */
+async function prepareImage(files: FileService, { uri, mimeType }: LocalFile): Promise<string> {
+  const isImage = mimeType.startsWith("image/");
+  const jpegUri = isImage || mimeType === UNKNOWN_MIME_TYPE ? await convertToJpeg(uri) : null;
+  if (jpegUri) return jpegUri;
+  throw new FileError(
+    isImage ? "unreadableImage" : "unsupportedType",
+    await files.getFileSize(uri),
+  );
+}
+
 /** Decoding applies the EXIF orientation, and encoding drops all metadata, location included. */
-async function convertToJpeg(uri: string): Promise<string> {
+async function convertToJpeg(uri: string): Promise<string | null> {
   const context = ImageManipulator.manipulate(uri);
   try {
     let image = await context.renderAsync();
@@ -70,7 +78,7 @@ async function convertToJpeg(uri: string): Promise<string> {
     image.release();
     return result.uri;
   } catch {
-    throw new FileError("unreadableImage");
+    return null;
   } finally {
     context.release();
   }

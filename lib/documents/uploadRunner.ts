@@ -51,6 +51,7 @@ async function sendPendingUploads(
     try {
       await sendUpload(services, upload, signal);
     } catch (error) {
+      if (signal.aborted) return;
       const code = error instanceof ApiError ? error.code : "internal_error";
       setUploadFailure(upload.id, { code, isRefusal: isRefusal(error) });
       if (!isRefusal(error)) retryableErrors.push(error);
@@ -91,22 +92,26 @@ async function transferFile(
   url: string,
   signal: AbortSignal,
 ): Promise<void> {
+  const uri = await files.getPendingFileUri(upload.fileName);
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
   let stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+  signal.addEventListener("abort", abortTransfer);
 
   function onProgress(fraction: number): void {
-    if (signal.aborted || !isStillPending(upload)) return abortTransfer();
+    if (!isStillPending(upload)) return abortTransfer();
     clearTimeout(stallTimer);
     stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
     useUploadProgressStore.setState({ fraction });
   }
 
-  const uri = await files.getPendingFileUri(upload.fileName);
   const { status } = await files
     .uploadFile({ uri, url, mimeType: upload.mimeType, signal: controller.signal, onProgress })
     .catch(() => Promise.reject(createOfflineError()))
-    .finally(() => clearTimeout(stallTimer));
+    .finally(() => {
+      clearTimeout(stallTimer);
+      signal.removeEventListener("abort", abortTransfer);
+    });
 
   const refusalCode = REFUSAL_CODES[status];
   if (refusalCode) throw new ApiError(status, refusalCode);

@@ -9,14 +9,12 @@ const PROBE_INTERVAL_MS = 3_000;
 
 /** Tracks connectivity and the foreground state, and reports both to TanStack Query. */
 export function startNetworkMonitor(client: ApiClient): () => void {
-  let probeTimer: ReturnType<typeof setInterval> | undefined;
+  let stopProbes: (() => void) | undefined;
 
   const unsubscribeStore = useNetworkStore.subscribe((state) => {
     onlineManager.setOnline(selectIsOnline(state));
-    clearInterval(probeTimer);
-    if (state.isConnected && !state.isServerReachable) {
-      probeTimer = setInterval(() => void probeServer(client), PROBE_INTERVAL_MS);
-    }
+    stopProbes?.();
+    if (state.isConnected && !state.isServerReachable) stopProbes = startProbes(client);
   });
   const networkSubscription = Network.addNetworkStateListener(applyNetworkState);
   const appStateSubscription = AppState.addEventListener("change", (appState) => {
@@ -27,7 +25,7 @@ export function startNetworkMonitor(client: ApiClient): () => void {
   void Network.getNetworkStateAsync().then(applyNetworkState);
 
   return () => {
-    clearInterval(probeTimer);
+    stopProbes?.();
     unsubscribeStore();
     networkSubscription.remove();
     appStateSubscription.remove();
@@ -35,8 +33,18 @@ export function startNetworkMonitor(client: ApiClient): () => void {
 }
 
 /** Sends a request only for its side effect: the client records whether the server answered. */
-export async function probeServer(client: ApiClient): Promise<void> {
-  await Promise.allSettled([client.sendPublicRequest({ url: "/health" })]);
+export async function probeServer(client: ApiClient, signal?: AbortSignal): Promise<void> {
+  await Promise.allSettled([client.sendPublicRequest({ url: "/health", signal })]);
+}
+
+function startProbes(client: ApiClient): () => void {
+  const controller = new AbortController();
+  const timer = setInterval(() => void probeServer(client, controller.signal), PROBE_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    // The timeout of an earlier probe would report the server as unreachable again.
+    controller.abort();
+  };
 }
 
 function applyNetworkState(state: Network.NetworkState): void {

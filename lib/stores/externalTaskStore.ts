@@ -22,7 +22,8 @@ export async function runExternalTask<Result>(
   task: ExternalTask,
   run: () => Promise<Result>,
 ): Promise<Result> {
-  await useExternalTaskStore.setState({ task });
+  // A phone whose storage is full must still place calls.
+  await Promise.allSettled([useExternalTaskStore.setState({ task })]);
   try {
     return await run();
   } finally {

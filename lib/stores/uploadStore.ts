@@ -41,8 +41,9 @@ export function getMemberUploads(memberId: string): PendingUpload[] {
   return useUploadStore.getState().uploads.filter((upload) => upload.memberId === memberId);
 }
 
-export function appendUploads(newUploads: PendingUpload[]): void {
-  useUploadStore.setState(({ uploads }) => ({ uploads: [...uploads, ...newUploads] }));
+/** The uploads are in the store at once. Rejects if they could not be persisted. */
+export async function appendUploads(newUploads: PendingUpload[]): Promise<void> {
+  await useUploadStore.setState(({ uploads }) => ({ uploads: [...uploads, ...newUploads] }));
 }
 
 export function setUploadFailure(id: string, failure: UploadFailure | null): void {

@@ -24,13 +24,16 @@ function convertBlankToNull(text: string): string | null {
   return text || null;
 }
 
-/** Normalised as on the server, so that a saved name compares equal to the one that was sent. */
-export const nameField = requiredText
-  .max(MAX_NAME_LENGTH, "too_long")
-  .transform((name) => name.normalize().replace(/\s+/g, " "));
+/** Does as the server does, so that a saved name compares equal to the one that was sent. */
+function normaliseName(name: string): string {
+  return name.normalize().replace(/\s+/g, " ");
+}
+
+export const nameField = requiredText.max(MAX_NAME_LENGTH, "too_long").transform(normaliseName);
 
 export const optionalNameField = trimmedText
   .max(MAX_NAME_LENGTH, "too_long")
+  .transform(normaliseName)
   .transform(convertBlankToNull);
 
 export const noteField = requiredText.max(MAX_NOTE_LENGTH, "note_too_long");
