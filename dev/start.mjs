@@ -7,6 +7,8 @@ import { networkInterfaces } from "node:os";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
+import { renderUnicodeCompact } from "uqr";
+
 import { requirePython, SERVER_DIRECTORY } from "./python.mjs";
 
 const SERVER_PORT = process.env.PORT ?? "8000";
@@ -56,15 +58,16 @@ function startServer() {
   });
 }
 
-function startExpo(port, { env, ...options }) {
-  // Headless mode skips the download of the standalone debugger.
+function startExpo(port, { cwd, env }) {
+  // Headless mode skips the download of the standalone debugger, but also draws no QR code.
   const offlineEnv = {
     EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1",
     EXPO_NO_TELEMETRY: "1",
     EXPO_UNSTABLE_HEADLESS: "1",
   };
   startChild(process.execPath, [EXPO_CLI_PATH, "start", "--port", port], {
-    ...options,
+    cwd,
+    stdio: ["ignore", "inherit", "inherit"],
     env: { ...offlineEnv, ...env },
   });
 }
@@ -75,9 +78,12 @@ function printAddressesAndLogins() {
     ({ phone, name, role, organisation }) =>
       `  ${phone.slice(3)}  ${name}, ${role} of ${organisation}`,
   );
+  const phoneUrl = `exp://${LAN_ADDRESS}:${METRO_PORT}`;
   console.log(`
+${renderUnicodeCompact(phoneUrl)}
+
 Browser preview  http://localhost:${PREVIEW_PORT}
-Phone            exp://${LAN_ADDRESS}:${METRO_PORT}
+Phone            ${phoneUrl} (the QR code above)
 API and website  http://localhost:${SERVER_PORT}
 
 Test logins. Each code appears here, in a line that starts with "SMS to".
@@ -93,15 +99,12 @@ if (await startServer()) {
   startExpo(PREVIEW_PORT, {
     cwd: import.meta.dirname,
     env: { EXPO_PUBLIC_API_URL: `http://localhost:${SERVER_PORT}` },
-    stdio: ["ignore", "ignore", "inherit"],
   });
-  // This one owns the terminal, where it draws the QR code and reads its keyboard commands.
   startExpo(METRO_PORT, {
     cwd: path.dirname(import.meta.dirname),
     env: {
       SOPAN_API_URL: `http://${LAN_ADDRESS}:${SERVER_PORT}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: LAN_ADDRESS,
     },
-    stdio: "inherit",
   });
 }
