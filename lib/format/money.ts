@@ -1,8 +1,9 @@
 import type { TFunction } from "i18next";
 
+const ONE_LAKH = 100_000;
 const UNITS = [
   { name: "crore", size: 10_000_000 },
-  { name: "lakh", size: 100_000 },
+  { name: "lakh", size: ONE_LAKH },
   { name: "thousand", size: 1_000 },
 ] as const;
 
@@ -23,7 +24,7 @@ export function formatRupees(amount: string): string {
 
 /** "64000000" → "₹6.4 Cr". An amount below one lakh is written in full. */
 export function formatCompactRupees(amount: string, t: TFunction): string {
-  const scaled = scaleAmount(amount, 1);
+  const scaled = Number(amount) >= ONE_LAKH && scaleAmount(amount, 1);
   if (!scaled || scaled.unit === "thousand") return formatRupees(amount);
   return t(`money.compact.${scaled.unit}`, { value: scaled.value });
 }
@@ -38,9 +39,12 @@ function scaleAmount(
   amount: string,
   decimalCount: number,
 ): { unit: (typeof UNITS)[number]["name"]; value: string } | undefined {
-  const unit = UNITS.find(({ size }) => Number(amount) >= size);
-  if (!unit) return undefined;
   const factor = 10 ** decimalCount;
-  const value = Math.round((Number(amount) * factor) / unit.size) / factor;
+  const divideAmount = (divisor: number) =>
+    Math.round((Number(amount) * factor) / divisor) / factor;
+  // A unit is 100 of the next one, and an amount that rounds to 100 lakh is 1 crore.
+  const unit = UNITS.find(({ size }) => divideAmount(size / 100) >= 100);
+  if (!unit) return undefined;
+  const value = divideAmount(unit.size);
   return { unit: unit.name, value: String(value).replace(/^\d+/, groupDigits) };
 }

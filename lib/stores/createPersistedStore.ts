@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create, type Mutate, type StoreApi, type UseBoundStore } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 
 type PersistedStore<State> = UseBoundStore<Mutate<StoreApi<State>, [["zustand/persist", unknown]]>>;
 
@@ -16,8 +16,26 @@ export function createPersistedStore<State>(
     persist<State, [], [], unknown>(() => initialState, {
       name: `sopan.${name}`,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(createGuardedStorage),
       skipHydration: true,
     }),
   );
+}
+
+/** Refuses to overwrite a value that it failed to read, so that the next launch can load it. */
+function createGuardedStorage(): StateStorage {
+  let hasReadFailed = false;
+  return {
+    async getItem(key) {
+      hasReadFailed = true;
+      const value = await AsyncStorage.getItem(key);
+      hasReadFailed = false;
+      return value;
+    },
+    async setItem(key, value) {
+      if (hasReadFailed) throw new Error(`${key} was not written, because reading it failed`);
+      await AsyncStorage.setItem(key, value);
+    },
+    removeItem: AsyncStorage.removeItem,
+  };
 }

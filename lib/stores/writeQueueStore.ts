@@ -52,8 +52,9 @@ export function getApplicationReference(followUp: FollowUp): ApplicationReferenc
   return { id: applicationId, borrowerName, borrowerPhone, assigneeId };
 }
 
-export function appendWrite(write: QueuedWrite): void {
-  useWriteQueueStore.setState(({ writes }) => ({ writes: [...writes, write] }));
+/** Queues `write` at once. Rejects if it could not also be saved to the phone's storage. */
+export async function appendWrite(write: QueuedWrite): Promise<void> {
+  await useWriteQueueStore.setState(({ writes }) => ({ writes: [...writes, write] }));
 }
 
 export function findNextWrite(memberId: string): QueuedWrite | undefined {

@@ -9,7 +9,7 @@ import { takeInterruptedTask } from "@/lib/stores/externalTaskStore";
 import { usePreferenceStore } from "@/lib/stores/preferenceStore";
 import { useSessionStore } from "@/lib/stores/sessionStore";
 import { getMemberUploads } from "@/lib/stores/uploadStore";
-import { findNextWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
+import { appendWrite, findNextWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
 
 import {
   APPLICATION,
@@ -132,6 +132,16 @@ test("a store that fails to load is reported without its content", async () => {
   expect(app.device.crashReporter.reportError.mock.calls).toEqual([
     [new Error("store sopan.uploads failed to load")],
   ]);
+});
+
+test("a write queue that could not be read is not overwritten", async () => {
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error("disk I/O error"));
+  await useWriteQueueStore.persist.rehydrate();
+
+  await Promise.allSettled([appendWrite(createNoteWrite({ id: "note-2" }))]);
+
+  await useWriteQueueStore.persist.rehydrate();
+  expect(findNextWrite("member-a")?.id).toBe("note-1");
 });
 
 describe("with an unreadable keystore", () => {
