@@ -229,7 +229,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_applications_assignee_pipeline",
         "applications",
-        ["assignee_id", "status", "last_activity_at", "id"],
+        ["assignee_id", "status", "last_activity_at", "id", "lender_id", "loan_type_id"],
         unique=False,
         postgresql_include=["org_id", "display_amount"],
         postgresql_where=sa.text("deleted_at IS NULL"),
@@ -264,6 +264,66 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"borrower_name": "gin_trgm_ops", "national_phone": "gin_trgm_ops"},
         postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_lender_pipeline",
+        "applications",
+        ["lender_id", "status", "last_activity_at", "id", "loan_type_id"],
+        unique=False,
+        postgresql_include=["org_id", "display_amount"],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_loan_type_pipeline",
+        "applications",
+        ["loan_type_id", "status", "last_activity_at", "id"],
+        unique=False,
+        postgresql_include=["org_id", "display_amount"],
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_latest",
+        "applications",
+        ["org_id", "last_activity_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_assignee_latest",
+        "applications",
+        ["assignee_id", "last_activity_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_unattended",
+        "applications",
+        ["org_id", "last_activity_at", "id"],
+        unique=False,
+        postgresql_include=["assignee_id", "status"],
+        postgresql_where=sa.text("deleted_at IS NULL AND status != 'disbursed'"),
+    )
+    op.create_index(
+        "ix_applications_workload",
+        "applications",
+        ["org_id", "assignee_id", "status"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL AND status != 'disbursed'"),
+    )
+    op.create_index(
+        "ix_applications_created",
+        "applications",
+        ["org_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_applications_disbursed",
+        "applications",
+        ["org_id", "disbursed_on"],
+        unique=False,
+        postgresql_include=["amount_disbursed"],
+        postgresql_where=sa.text("deleted_at IS NULL AND disbursed_on IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",

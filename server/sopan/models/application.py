@@ -93,6 +93,8 @@ class Application(Base):
 IS_NOT_DELETED = Application.deleted_at.is_(None)
 IS_OPEN = and_(IS_NOT_DELETED, Application.status != ApplicationStatus.DISBURSED)
 
+# A page of one status, and the status counts: for the organisation, and for each filter.
+# The columns after `id` let a combination of filters skip rows without reading the table.
 Index(
     "ix_applications_pipeline",
     Application.org_id,
@@ -108,9 +110,77 @@ Index(
     Application.status,
     Application.last_activity_at,
     Application.id,
+    Application.lender_id,
+    Application.loan_type_id,
     postgresql_include=["org_id", "display_amount"],
     postgresql_where=IS_NOT_DELETED,
 )
+Index(
+    "ix_applications_lender_pipeline",
+    Application.lender_id,
+    Application.status,
+    Application.last_activity_at,
+    Application.id,
+    Application.loan_type_id,
+    postgresql_include=["org_id", "display_amount"],
+    postgresql_where=IS_NOT_DELETED,
+)
+Index(
+    "ix_applications_loan_type_pipeline",
+    Application.loan_type_id,
+    Application.status,
+    Application.last_activity_at,
+    Application.id,
+    postgresql_include=["org_id", "display_amount"],
+    postgresql_where=IS_NOT_DELETED,
+)
+
+# A page of all statuses.
+Index(
+    "ix_applications_latest",
+    Application.org_id,
+    Application.last_activity_at,
+    Application.id,
+    postgresql_where=IS_NOT_DELETED,
+)
+Index(
+    "ix_applications_assignee_latest",
+    Application.assignee_id,
+    Application.last_activity_at,
+    Application.id,
+    postgresql_where=IS_NOT_DELETED,
+)
+
+# The reports. Each index holds every column that its count reads.
+Index(
+    "ix_applications_unattended",
+    Application.org_id,
+    Application.last_activity_at,
+    Application.id,
+    postgresql_include=["assignee_id", "status"],
+    postgresql_where=IS_OPEN,
+)
+Index(
+    "ix_applications_workload",
+    Application.org_id,
+    Application.assignee_id,
+    Application.status,
+    postgresql_where=IS_OPEN,
+)
+Index(
+    "ix_applications_created",
+    Application.org_id,
+    Application.created_at,
+    postgresql_where=IS_NOT_DELETED,
+)
+Index(
+    "ix_applications_disbursed",
+    Application.org_id,
+    Application.disbursed_on,
+    postgresql_include=["amount_disbursed"],
+    postgresql_where=and_(IS_NOT_DELETED, Application.disbursed_on.is_not(None)),
+)
+
 Index(
     "ix_applications_phone",
     Application.org_id,

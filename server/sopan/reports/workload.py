@@ -15,8 +15,9 @@ OPEN_STATUSES = [status for status in ApplicationStatus if status != Application
 
 def list_workloads(session: Session, manager: Member) -> list[MemberWorkload]:
     """List active members, and deactivated ones with open applications, busiest first."""
+    members = list_members(session, manager)
     open_counts = _count_open_applications(session, manager)
-    overdue_counts = _count_overdue_follow_ups(session, manager)
+    overdue_counts = _count_overdue_follow_ups(session, manager, [member.id for member in members])
     workloads = [
         MemberWorkload(
             member_id=member.id,
@@ -30,7 +31,7 @@ def list_workloads(session: Session, manager: Member) -> list[MemberWorkload]:
             ],
             overdue_follow_up_count=overdue_counts[member.id],
         )
-        for member in list_members(session, manager)
+        for member in members
     ]
     return sorted(
         (workload for workload in workloads if workload.active or workload.open_count),
@@ -49,11 +50,23 @@ def _count_open_applications(
     return Counter({(assignee_id, status): count for assignee_id, status, count in rows})
 
 
-def _count_overdue_follow_ups(session: Session, manager: Member) -> Counter[UUID]:
+def _count_overdue_follow_ups(
+    session: Session, manager: Member, member_ids: list[UUID]
+) -> Counter[UUID]:
+    # For a join, PostgreSQL overestimates the overdue rows and so reads every application.
+    has_visible_application = (
+        select(is_visible_to(manager))
+        .where(Application.id == FollowUp.application_id)
+        .scalar_subquery()
+    )
     rows = session.execute(
         select(FollowUp.assignee_id, func.count())
-        .join(Application)
-        .where(is_visible_to(manager), ~FollowUp.done, FollowUp.due_at < get_day_start(get_today()))
+        .where(
+            FollowUp.assignee_id.in_(member_ids),
+            ~FollowUp.done,
+            FollowUp.due_at < get_day_start(get_today()),
+            has_visible_application,
+        )
         .group_by(FollowUp.assignee_id)
     )
     return Counter(dict(rows.all()))
