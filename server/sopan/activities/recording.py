@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy.orm import Session
 
 from sopan.clock import get_now
@@ -13,6 +15,7 @@ def record_activity(
     from_value: str | None = None,
     to_value: str | None = None,
     text: str | None = None,
+    created_at: datetime | None = None,
 ) -> Activity:
     """Add a timeline entry to a locked `application`, and advance its `last_activity_at`."""
     activity = Activity(
@@ -22,7 +25,7 @@ def record_activity(
         from_value=from_value,
         to_value=to_value,
         text=text,
-        created_at=get_now(),
+        created_at=created_at or get_now(),
     )
     session.add(activity)
     application.last_activity_at = activity.created_at

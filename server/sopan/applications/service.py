@@ -33,7 +33,9 @@ def create_application(session: Session, member: Member, body: ApplicationCreate
         created_by=member.id,
     )
     if application:
-        record_activity(session, application, member, ActivityKind.CREATED)
+        # A later timestamp would update the new row, and write each of its index entries again.
+        created_at = application.last_activity_at
+        record_activity(session, application, member, ActivityKind.CREATED, created_at=created_at)
         publish_application_change(session, application)
 
 

@@ -17,8 +17,9 @@ from sopan.schemas import ItemList
 router = APIRouter(tags=["members"])
 
 
+# Async, which saves two thread switches: authentication has loaded all that it reads.
 @router.get("/me")
-def get_profile(member: CurrentMember) -> ProfileResponse:
+async def get_profile(member: CurrentMember) -> ProfileResponse:
     return ProfileResponse.model_validate(member)
 
 

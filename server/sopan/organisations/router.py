@@ -8,8 +8,9 @@ from sopan.organisations.schemas import OrganisationResponse, OrganisationUpdate
 router = APIRouter(prefix="/organisation", tags=["organisations"])
 
 
+# Async, which saves two thread switches: authentication has loaded the organisation.
 @router.get("")
-def get_organisation(member: CurrentMember) -> OrganisationResponse:
+async def get_organisation(member: CurrentMember) -> OrganisationResponse:
     return OrganisationResponse.model_validate(member.organisation)
 
 
