@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,12 +16,14 @@ import { showSuccessToast } from "@/lib/stores/toastStore";
 /** The manager's actions on one application. */
 export function ApplicationMenuButton({ application }: { application: ApplicationRow }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { deleteApplication } = useApplicationWrites();
 
   async function deleteAndLeave(): Promise<void> {
     await deleteApplication(application.id);
     showSuccessToast(t("application.deleted"));
-    goBack();
+    // On a slow network the manager can be on another screen by now.
+    if (navigation.isFocused()) goBack();
   }
 
   function confirmDeletion(): void {
