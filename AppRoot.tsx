@@ -8,11 +8,12 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ServicesContext } from "@/context/ServicesContext";
 import { createAppServices } from "@/lib/appServices";
-import type { DeviceServices } from "@/lib/device/types";
+import type { CrashReporter, DeviceServices } from "@/lib/device/types";
 import { loadFonts } from "@/lib/fonts";
 import { startNetworkMonitor } from "@/lib/offline/networkMonitor";
 import { restoreAppState } from "@/lib/restoreAppState";
 import { startClock } from "@/lib/stores/clockStore";
+import { useSessionStore } from "@/lib/stores/sessionStore";
 
 import { routeContext } from "./routeContext";
 
@@ -28,6 +29,7 @@ export function AppRoot({ apiUrl, device }: AppRootProps): ReactNode {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(startClock, []);
+  useEffect(() => trackCrashMember(services.device.crashReporter), [services]);
   useEffect(() => startNetworkMonitor(services.client), [services]);
   useEffect(() => {
     // The app still opens without its fonts or its cache.
@@ -52,5 +54,12 @@ export function AppRoot({ apiUrl, device }: AppRootProps): ReactNode {
         </ServicesContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
+  );
+}
+
+/** Runs outside the error boundary, which unmounts every route before it reports an error. */
+function trackCrashMember(crashReporter: CrashReporter): () => void {
+  return useSessionStore.subscribe(({ member }) =>
+    crashReporter.setMember(member && { id: member.id, orgId: member.orgId }),
   );
 }

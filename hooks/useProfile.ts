@@ -10,6 +10,7 @@ import { TRANSIENT_QUERY_OPTIONS } from "@/lib/query/queryClient";
 import { queryKeys } from "@/lib/query/queryKeys";
 import { signOut } from "@/lib/session";
 import { useSessionStore } from "@/lib/stores/sessionStore";
+import { removeAllSheets } from "@/lib/stores/sheetStore";
 
 export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;
@@ -17,8 +18,7 @@ export function useLanguage(): Language {
 
 /** Copies the server's profile to the phone, and the phone's language to the server. */
 export function useProfileSync(): void {
-  const { client, queryClient, device } = useServices();
-  const member = useMember();
+  const { client, queryClient } = useServices();
   const language = useLanguage();
   const { data: profile, dataUpdatedAt } = useQuery({
     queryKey: queryKeys.profile,
@@ -30,8 +30,11 @@ export function useProfileSync(): void {
     const storedMember = useSessionStore.getState().member;
     if (!profile || profile.id !== storedMember?.id) return;
     useSessionStore.setState({ member: profile });
+    if (profile.role === storedMember.role) return;
+    // The route guards remove the manager's screens, but not the sheets above them.
+    if (profile.role === "agent") removeAllSheets();
     // The role decides which applications the cache may hold.
-    if (profile.role !== storedMember.role) void queryClient.resetQueries();
+    void queryClient.resetQueries();
   }, [profile, queryClient]);
 
   useEffect(() => {
@@ -42,11 +45,6 @@ export function useProfileSync(): void {
       request.then((saved) => queryClient.setQueryData(queryKeys.profile, saved)),
     ]);
   }, [client, queryClient, profile, language, dataUpdatedAt]);
-
-  useEffect(() => {
-    device.crashReporter.setMember({ id: member.id, orgId: member.orgId });
-    return () => device.crashReporter.setMember(null);
-  }, [device, member.id, member.orgId]);
 }
 
 interface ProfileWrites {
