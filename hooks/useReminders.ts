@@ -13,16 +13,18 @@ import { useReminderPermission } from "./useReminderPermission";
 export function useReminders(): void {
   const { t } = useTranslation();
   const { reminders, crashReporter } = useServices().device;
-  const { followUps } = useDueFollowUps();
+  const { followUps, query } = useDueFollowUps();
+  const isLoaded = query.data !== undefined;
   const permission = useReminderPermission();
 
   useEffect(() => {
-    if (permission !== "granted") return;
+    // A list that has not loaded looks empty, and would cancel every reminder.
+    if (permission !== "granted" || !isLoaded) return;
     const runSync = () =>
       void syncReminders(reminders, followUps, t).catch(crashReporter.reportError);
     runSync();
     return focusManager.subscribe((isFocused) => isFocused && runSync());
-  }, [reminders, crashReporter, followUps, permission, t]);
+  }, [reminders, crashReporter, followUps, isLoaded, permission, t]);
 
   useEffect(() => reminders.addTapListener((id) => openApplication(id, "followUps")), [reminders]);
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentChecklist } from "@/components/documents/DocumentChecklist";
@@ -22,15 +22,16 @@ const SECTION_COMPONENTS = {
 
 interface ApplicationSectionsProps {
   application: ApplicationRow;
-  initialSection?: DetailSection;
+  section: DetailSection;
+  onSelect: (section: DetailSection) => void;
 }
 
 export function ApplicationSections({
   application,
-  initialSection = "timeline",
+  section,
+  onSelect,
 }: ApplicationSectionsProps): ReactNode {
   const { t } = useTranslation();
-  const [section, setSection] = useState(initialSection);
   const Section = SECTION_COMPONENTS[section];
   // Loads every section, so that an application opened once is whole offline.
   useActivities(application.id);
@@ -45,7 +46,7 @@ export function ApplicationSections({
           label: t(`application.sections.${value}`),
         }))}
         selectedValue={section}
-        onSelect={setSection}
+        onSelect={onSelect}
       />
       <Section application={application} />
     </>

@@ -44,9 +44,9 @@ export default function ApplicationScreen(): ReactNode {
         <ApplicationSummary application={row} />
         <QuickActions application={row} />
         <ApplicationSections
-          key={section}
           application={row}
-          initialSection={DETAIL_SECTIONS.find((name) => name === section)}
+          section={DETAIL_SECTIONS.find((name) => name === section) ?? "timeline"}
+          onSelect={(name) => router.setParams({ section: name })}
         />
       </ScreenContent>
       {query.data && <StatusFooter application={query.data} />}
