@@ -5,11 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 import type { DocumentType } from "@/lib/api/types";
 import type { LocalFile } from "@/lib/device/types";
 import { pickDocuments, pickGalleryImages, takePhoto } from "@/lib/documents/pickFiles";
-import {
-  type PreparationResult,
-  type PreparedFile,
-  prepareFiles,
-} from "@/lib/documents/prepareFile";
+import { type PreparationResult, prepareFiles } from "@/lib/documents/prepareFile";
 import { runExternalTask } from "@/lib/stores/externalTaskStore";
 import type { ApplicationReference } from "@/lib/stores/writeQueueStore";
 
@@ -25,12 +21,12 @@ interface FileSelection extends PreparationResult {
 export function useFileSelection(
   application: ApplicationReference,
   documentType: DocumentType,
-  initialFiles: PreparedFile[],
+  initialFiles: PreparationResult,
 ): FileSelection {
   const { device } = useServices();
   const memberId = useMember().id;
-  const [preparedFiles, setPreparedFiles] = useState(initialFiles);
-  const [refusedFiles, setRefusedFiles] = useState<PreparationResult["refusedFiles"]>([]);
+  const [preparedFiles, setPreparedFiles] = useState(initialFiles.preparedFiles);
+  const [refusedFiles, setRefusedFiles] = useState(initialFiles.refusedFiles);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function takePhotoIfPermitted(): Promise<LocalFile[]> {

@@ -17,7 +17,7 @@ import {
 import { useRequestReminderPermission } from "./useReminderPermission";
 import { useEnqueueChange, useQueuedWrites } from "./useWriteQueue";
 
-export interface FollowUpData {
+interface FollowUpData {
   /** Earliest first, with queued changes applied. */
   followUps: FollowUp[];
   query: UseQueryResult<FollowUp[]>;

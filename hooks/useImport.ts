@@ -17,7 +17,7 @@ export interface ImportDraft {
   preview: ImportPreview;
 }
 
-export interface ImportFlow {
+interface ImportFlow {
   draft: ImportDraft | null;
   result: Schemas["ImportResult"] | null;
   /** The fraction of the file that has been sent, or null when no request is running. */

@@ -33,8 +33,8 @@ export function useMemberWrites(): MemberWrites {
 
   async function createMember(values: Schemas["MemberCreate"]): Promise<void> {
     const member = await api.createMember(services.client, values);
-    const { phone, name, role } = member;
-    if (phone === values.phone && name === values.name && role === values.role)
+    const { active, phone, name, role } = member;
+    if (active && phone === values.phone && name === values.name && role === values.role)
       return storeMember(member);
     // After a lost response the server returns the first attempt's row. Its phone cannot be
     // edited, and a mistyped number must not keep access.

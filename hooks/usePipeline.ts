@@ -26,7 +26,7 @@ import { STATUSES } from "@/lib/statuses";
 
 import { useIsOnline } from "./useNetwork";
 
-export interface PipelineData {
+interface PipelineData {
   rows: ApplicationRow[];
   summaries: StatusSummary[] | undefined;
   listQuery: UseInfiniteQueryResult<InfiniteData<Page<ApplicationRow>>>;

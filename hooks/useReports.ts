@@ -25,7 +25,7 @@ export function useWorkload(): UseQueryResult<MemberWorkload[]> {
   return useQuery({ queryKey: queryKeys.workload, queryFn: () => getWorkload(client) });
 }
 
-export interface UnattendedData {
+interface UnattendedData {
   rows: UnattendedRow[];
   totalCount: number | undefined;
   query: UseInfiniteQueryResult<InfiniteData<Schemas["UnattendedPage"]>>;

@@ -19,7 +19,7 @@ import { useFileSelection } from "@/hooks/useFileSelection";
 import type { DocumentType } from "@/lib/api/types";
 import { DOCUMENT_TYPES } from "@/lib/documents/documentTypes";
 import { enqueueUploads } from "@/lib/documents/pendingUploads";
-import type { PreparedFile } from "@/lib/documents/prepareFile";
+import type { PreparationResult } from "@/lib/documents/prepareFile";
 import { formatError } from "@/lib/format/errors";
 import { joinParts } from "@/lib/format/text";
 import { isOnline } from "@/lib/stores/networkStore";
@@ -31,13 +31,13 @@ import { FilePreview } from "./FilePreview";
 interface UploadSheetProps {
   application: ApplicationReference;
   initialType: DocumentType;
-  initialFiles?: PreparedFile[];
+  initialFiles?: PreparationResult;
 }
 
 export function UploadSheet({
   application,
   initialType,
-  initialFiles = [],
+  initialFiles = { preparedFiles: [], refusedFiles: [] },
 }: UploadSheetProps): ReactNode {
   const { t } = useTranslation();
   const { close } = useSheet();

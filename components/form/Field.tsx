@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Caption } from "@/components/ui/AppText";
 import { colors } from "@/constants/theme";
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   hint?: string;
   error?: string;

@@ -34,13 +34,12 @@ async function resumeTask(files: FileService, task: ExternalTask): Promise<void>
     openSheet(<CallOutcomeSheet application={task.application} followUpId={task.followUpId} />);
     return;
   }
-  const { preparedFiles } = await prepareFiles(files, await recoverPhoto());
-  const initialFiles = [...task.earlierFiles, ...preparedFiles];
+  const { preparedFiles, refusedFiles } = await prepareFiles(files, await recoverPhoto());
   openSheet(
     <UploadSheet
       application={task.application}
       initialType={task.documentType}
-      initialFiles={initialFiles}
+      initialFiles={{ preparedFiles: [...task.earlierFiles, ...preparedFiles], refusedFiles }}
     />,
   );
 }
