@@ -225,6 +225,7 @@ def upgrade() -> None:
             ["org_id"], ["organisations.id"], name=op.f("fk_applications_org_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+        postgresql_with={"autovacuum_vacuum_scale_factor": 0.01},
     )
     op.create_index(
         "ix_applications_assignee_pipeline",

@@ -50,6 +50,8 @@ class Application(Base):
             name="disbursement_has_amount_and_date",
         ),
         CheckConstraint("status = 'on_hold' OR hold_reason IS NULL", name="reason_only_on_hold"),
+        # An index-only count still reads each table page that changed since the last vacuum.
+        {"postgresql_with": {"autovacuum_vacuum_scale_factor": 0.01}},
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
