@@ -18,4 +18,11 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("android"), createProject("ios")] };
+module.exports = {
+  projects: [createProject("android"), createProject("ios")],
+  // The default is a single worker on a 2-core machine.
+  maxWorkers: 2,
+  // Screen tests grow a worker to 1.5 GB, and it then exits too slowly for Jest. A restarted
+  // worker reads the transform cache, so use --clearCache and not --no-cache for a cold run.
+  workerIdleMemoryLimit: "700MB",
+};
