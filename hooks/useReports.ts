@@ -8,10 +8,10 @@ import {
 
 import { MAX_PAGE_SIZE, MAX_REASSIGNMENT_COUNT } from "@/constants/limits";
 import { useServices } from "@/context/ServicesContext";
-import { getWorkload, getYearlyFlow, listUnattended } from "@/lib/api/reports";
+import { getWorkload, getYearlyFlow, listUnattended, summariseUnattended } from "@/lib/api/reports";
 import type {
   MemberWorkload,
-  Schemas,
+  Page,
   UnattendedFilters,
   UnattendedRow,
   YearlyFlow,
@@ -25,10 +25,18 @@ export function useWorkload(): UseQueryResult<MemberWorkload[]> {
   return useQuery({ queryKey: queryKeys.workload, queryFn: () => getWorkload(client) });
 }
 
+export function useUnattendedCount(): number {
+  const { client } = useServices();
+  const { data } = useQuery({
+    queryKey: queryKeys.unattendedSummary,
+    queryFn: () => summariseUnattended(client),
+  });
+  return data?.applicationCount ?? 0;
+}
+
 interface UnattendedData {
   rows: UnattendedRow[];
-  totalCount: number | undefined;
-  query: UseInfiniteQueryResult<InfiniteData<Schemas["UnattendedPage"]>>;
+  query: UseInfiniteQueryResult<InfiniteData<Page<UnattendedRow>>>;
   /** Loads and returns as many rows as one reassignment can take. */
   loadReassignableRows(): Promise<UnattendedRow[]>;
 }
@@ -44,7 +52,7 @@ export function useUnattended(filters: UnattendedFilters): UnattendedData {
         cursor: pageParam,
         limit: pageParam ? MAX_PAGE_SIZE : undefined,
       }),
-    ...getPagingOptions<Schemas["UnattendedPage"]>(),
+    ...getPagingOptions<Page<UnattendedRow>>(),
   });
 
   async function loadReassignableRows(): Promise<UnattendedRow[]> {
@@ -57,7 +65,6 @@ export function useUnattended(filters: UnattendedFilters): UnattendedData {
 
   return {
     rows: getPageItems(query.data),
-    totalCount: query.data?.pages[0]?.totalCount,
     query,
     loadReassignableRows,
   };

@@ -1,6 +1,13 @@
 import type { ApiClient } from "./client";
 import { fetchItems } from "./fetchItems";
-import type { MemberWorkload, Schemas, UnattendedFilters, YearlyFlow } from "./types";
+import type {
+  MemberWorkload,
+  Page,
+  Schemas,
+  UnattendedFilters,
+  UnattendedRow,
+  YearlyFlow,
+} from "./types";
 
 export function getWorkload(client: ApiClient): Promise<MemberWorkload[]> {
   return fetchItems(client, { url: "/reports/workload" });
@@ -9,8 +16,12 @@ export function getWorkload(client: ApiClient): Promise<MemberWorkload[]> {
 export function listUnattended(
   client: ApiClient,
   params: UnattendedFilters & { cursor: string | null; limit?: number },
-): Promise<Schemas["UnattendedPage"]> {
+): Promise<Page<UnattendedRow>> {
   return client.sendRequest({ url: "/reports/unattended", params });
+}
+
+export function summariseUnattended(client: ApiClient): Promise<Schemas["UnattendedSummary"]> {
+  return client.sendRequest({ url: "/reports/unattended/summary" });
 }
 
 export function getYearlyFlow(

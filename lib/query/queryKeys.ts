@@ -24,6 +24,7 @@ export const queryKeys = {
 
   reports: ["reports"],
   workload: ["reports", "workload"],
+  unattendedSummary: ["reports", "unattendedSummary"],
   unattended: (filters: UnattendedFilters) => ["reports", "unattended", filters] as const,
   yearlyFlow: (year: number, startMonth: number) => ["reports", "year", year, startMonth] as const,
 } as const;

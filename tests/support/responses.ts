@@ -72,8 +72,8 @@ export function stubApplication(overrides: Partial<Application> = {}) {
 }
 
 export function stubUnattended(items: Schemas["UnattendedRow"][]) {
-  const page: Schemas["UnattendedPage"] = { items, nextCursor: null, totalCount: items.length };
-  server.onGet("/reports/unattended").reply(200, page);
+  server.onGet("/reports/unattended").reply(200, { items, nextCursor: null });
+  server.onGet("/reports/unattended/summary").reply(200, { applicationCount: items.length });
 }
 
 export function createErrorBody(

@@ -6,7 +6,7 @@ import { Screen, ScreenToolbar } from "@/components/layout/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TeamWorkload } from "@/components/workload/TeamWorkload";
 import { UnattendedList } from "@/components/workload/UnattendedList";
-import { useUnattended, useWorkload } from "@/hooks/useReports";
+import { useUnattendedCount, useWorkload } from "@/hooks/useReports";
 import { groupDigits } from "@/lib/format/money";
 import { joinParts } from "@/lib/format/text";
 
@@ -14,7 +14,7 @@ export default function WorkloadScreen(): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState<"team" | "unattended">("team");
   const workloads = useWorkload().data;
-  const { totalCount = 0 } = useUnattended({});
+  const unattendedCount = useUnattendedCount();
   const openCount = workloads?.reduce((total, workload) => total + workload.openCount, 0) ?? 0;
 
   return (
@@ -32,7 +32,10 @@ export default function WorkloadScreen(): ReactNode {
             { value: "team", label: t("team.title") },
             {
               value: "unattended",
-              label: joinParts(t("unattended.title"), totalCount > 0 && groupDigits(totalCount)),
+              label: joinParts(
+                t("unattended.title"),
+                unattendedCount > 0 && groupDigits(unattendedCount),
+              ),
             },
           ]}
           selectedValue={section}

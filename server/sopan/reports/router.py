@@ -7,12 +7,13 @@ from sopan.dependencies import DatabaseSession
 from sopan.reports import unattended, workload, yearly_flow
 from sopan.reports.schemas import (
     MemberWorkload,
-    UnattendedPage,
     UnattendedParameters,
+    UnattendedRow,
+    UnattendedSummary,
     YearlyFlow,
     YearlyFlowParameters,
 )
-from sopan.schemas import ItemList
+from sopan.schemas import ItemList, Page
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 
@@ -27,8 +28,16 @@ def list_unattended_applications(
     parameters: Annotated[UnattendedParameters, Query()],
     session: DatabaseSession,
     manager: CurrentManager,
-) -> UnattendedPage:
+) -> Page[UnattendedRow]:
     return unattended.list_unattended_applications(session, manager, parameters)
+
+
+@router.get("/unattended/summary")
+def summarise_unattended_applications(
+    session: DatabaseSession, manager: CurrentManager
+) -> UnattendedSummary:
+    application_count = unattended.count_unattended_applications(session, manager)
+    return UnattendedSummary(application_count=application_count)
 
 
 @router.get("/yearly-flow")

@@ -8,7 +8,7 @@ from sopan.applications.schemas import ApplicationRow
 from sopan.limits import MAX_REPORT_YEAR, MIN_REPORT_YEAR
 from sopan.models import ApplicationStatus, Role
 from sopan.pagination import PageParameters
-from sopan.schemas import ApiModel, Page
+from sopan.schemas import ApiModel
 
 
 class StatusCount(ApiModel):
@@ -40,8 +40,8 @@ class UnattendedRow(ApplicationRow):
     reason: UnattendedReason
 
 
-class UnattendedPage(Page[UnattendedRow]):
-    total_count: int
+class UnattendedSummary(ApiModel):
+    application_count: int
 
 
 class StartMonth(IntEnum):

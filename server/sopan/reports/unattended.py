@@ -1,6 +1,9 @@
-from datetime import timedelta
+"""An open application is unattended when it is stale or its assignee is deactivated."""
 
-from sqlalchemy import case, func, or_, select
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import Select, case, func, or_, select
 from sqlalchemy.orm import Session
 
 from sopan.applications.filters import build_filter_conditions
@@ -9,18 +12,26 @@ from sopan.applications.schemas import ApplicationFilters
 from sopan.clock import get_now
 from sopan.models import IS_OPEN, Application, Member
 from sopan.pagination import fetch_page
-from sopan.reports.schemas import (
-    UnattendedPage,
-    UnattendedParameters,
-    UnattendedReason,
-    UnattendedRow,
-)
+from sopan.reports.schemas import UnattendedParameters, UnattendedReason, UnattendedRow
+from sopan.schemas import Page
 
 
 def list_unattended_applications(
     session: Session, manager: Member, parameters: UnattendedParameters
-) -> UnattendedPage:
-    """List open applications that are stale or have a deactivated assignee, oldest first."""
+) -> Page[UnattendedRow]:
+    filters = ApplicationFilters(status=parameters.status, assignee_id=parameters.assignee_id)
+    statement = _select_unattended_rows(session, manager).where(*build_filter_conditions(filters))
+    return fetch_page(
+        session, statement, parameters, UnattendedRow, SORT_COLUMNS, newest_first=False
+    )
+
+
+def count_unattended_applications(session: Session, manager: Member) -> int:
+    statement = _select_unattended_rows(session, manager).with_only_columns(func.count())
+    return session.scalars(statement).one()
+
+
+def _select_unattended_rows(session: Session, manager: Member) -> Select[*tuple[Any, ...]]:
     deactivated_member_ids = session.scalars(
         select(Member.id).where(Member.org_id == manager.org_id, ~Member.active)
     ).all()
@@ -31,15 +42,8 @@ def list_unattended_applications(
         (has_deactivated_assignee, UnattendedReason.ASSIGNEE_DEACTIVATED.value),
         else_=UnattendedReason.NO_ACTIVITY.value,
     )
-    filters = ApplicationFilters(status=parameters.status, assignee_id=parameters.assignee_id)
-    statement = (
+    return (
         select_visible_rows(manager)
         .add_columns(reason.label("reason"))
-        .where(IS_OPEN, or_(is_stale, has_deactivated_assignee), *build_filter_conditions(filters))
+        .where(IS_OPEN, or_(is_stale, has_deactivated_assignee))
     )
-
-    page = fetch_page(
-        session, statement, parameters, UnattendedRow, SORT_COLUMNS, newest_first=False
-    )
-    total_count = session.scalars(statement.with_only_columns(func.count())).one()
-    return UnattendedPage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)

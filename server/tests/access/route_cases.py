@@ -80,6 +80,7 @@ ROUTE_CASES = {
     "DELETE /documents/{document_id}": RouteCase(),
     "GET /reports/workload": RouteCase(is_manager_only=True),
     "GET /reports/unattended": RouteCase(is_manager_only=True),
+    "GET /reports/unattended/summary": RouteCase(is_manager_only=True),
     "GET /reports/yearly-flow": RouteCase({"params": {"year": 2026}}, is_manager_only=True),
     "POST /imports/preview": RouteCase(CSV_FILE, is_manager_only=True),
     "POST /imports": RouteCase(CSV_FILE, is_manager_only=True),

@@ -54,7 +54,7 @@ def test_disbursed_and_deleted_applications_are_omitted(manager_client, create_s
 
     response = list_unattended(manager_client)
 
-    assert response.json() == {"items": [], "nextCursor": None, "totalCount": 0}
+    assert response.json() == {"items": [], "nextCursor": None}
 
 
 def test_pages_list_oldest_first(manager_client, create_stale_application):
@@ -68,16 +68,14 @@ def test_pages_list_oldest_first(manager_client, create_stale_application):
     assert get_item_values(second_page, "borrowerName") == ["Third"]
 
 
-def test_total_count_covers_all_pages(manager_client, create_stale_application):
+def test_summary_counts_unattended_applications(manager_client, create_stale_application):
     for _ in range(3):
         create_stale_application()
 
-    assert list_unattended(manager_client, limit=1).json()["totalCount"] == 3
+    assert manager_client.get("/reports/unattended/summary").json() == {"applicationCount": 3}
 
 
-def test_filters_apply_to_items_and_total_count(
-    manager_client, agent, other_agent, create_stale_application
-):
+def test_filter_keeps_matching_rows(manager_client, agent, other_agent, create_stale_application):
     create_stale_application(status="on_hold", borrower_name="Match")
     create_stale_application(status="on_hold", assignee=other_agent)
     create_stale_application(status="new")
@@ -85,7 +83,6 @@ def test_filters_apply_to_items_and_total_count(
     response = list_unattended(manager_client, status="on_hold", assigneeId=str(agent.id))
 
     assert get_item_values(response, "borrowerName") == ["Match"]
-    assert response.json()["totalCount"] == 1
 
 
 def test_reassigned_application_is_no_longer_unattended(
@@ -96,4 +93,4 @@ def test_reassigned_application_is_no_longer_unattended(
 
     manager_client.post("/applications/reassign", json=body)
 
-    assert list_unattended(manager_client).json()["totalCount"] == 0
+    assert list_unattended(manager_client).json()["items"] == []

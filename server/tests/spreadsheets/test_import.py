@@ -135,4 +135,4 @@ def test_failed_import_stores_nothing(manager_client, factory, monkeypatch):
 def test_old_open_row_is_unattended(manager_client):
     import_file(manager_client, build_leads_csv({"Date": "2025-01-15"}))
 
-    assert manager_client.get("/reports/unattended").json()["totalCount"] == 1
+    assert manager_client.get("/reports/unattended/summary").json() == {"applicationCount": 1}

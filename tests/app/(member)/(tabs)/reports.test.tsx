@@ -111,8 +111,8 @@ describe("unattended", () => {
       .reply(({ params }) => [
         200,
         params.cursor
-          ? { items: [MEENA], nextCursor: null, totalCount: 31 }
-          : { items: firstPage, nextCursor: "cursor-1", totalCount: 31 },
+          ? { items: [MEENA], nextCursor: null }
+          : { items: firstPage, nextCursor: "cursor-1" },
       ]);
     await openUnattended();
     await pressButton("Select all");
