@@ -5,8 +5,12 @@ import { useSessionStore } from "@/lib/stores/sessionStore";
 import { useToastStore } from "@/lib/stores/toastStore";
 import { appendUploads, useUploadStore } from "@/lib/stores/uploadStore";
 import { appendWrite, markWriteRefused, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
-
-import { createFollowUp, createNoteWrite, createProfile, createUpload } from "./support/factories";
+import {
+  createFollowUp,
+  createNoteWrite,
+  createProfile,
+  createUpload,
+} from "@/tests/support/factories";
 import {
   createSignedInApp,
   createTestApp,
@@ -15,7 +19,7 @@ import {
   restartApp,
   server,
   type TestApp,
-} from "./support/testApp";
+} from "@/tests/support/testApp";
 
 let app: TestApp;
 

@@ -3,9 +3,9 @@
 // Registers module mocks, so it must load before the app and expo-router do.
 import "./screenSetup";
 
-export * from "../lib/support/appState";
-export * from "../lib/support/factories";
-export { delayReply, getStoredText, server } from "../lib/support/testApp";
+export * from "./appState";
+export * from "./factories";
+export { delayReply, getStoredText, server } from "./testApp";
 export * from "./actions";
 export * from "./FakeWebSocket";
 export * from "./managerFactories";

@@ -7,7 +7,7 @@ import type {
   YearlyFlow,
 } from "@/lib/api/types";
 
-import { createRow, getTimestamp, NOW } from "../lib/support/factories";
+import { createRow, getTimestamp, NOW } from "./factories";
 
 export function createMember(overrides: Partial<Member> = {}): Member {
   return {

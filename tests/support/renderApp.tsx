@@ -9,10 +9,10 @@ import { useSessionStore } from "@/lib/stores/sessionStore";
 import { removeAllSheets } from "@/lib/stores/sheetStore";
 
 import { pressElement, waitUntilSettled } from "./actions";
+import { createProfile } from "./factories";
 import { stubDefaultResponses, stubProfile } from "./responses";
 import { closeApp } from "./screenSetup";
-import { createProfile } from "../lib/support/factories";
-import { createTestApp, restartApp, startSession, type TestApp } from "../lib/support/testApp";
+import { createTestApp, restartApp, startSession, type TestApp } from "./testApp";
 
 let app: TestApp;
 

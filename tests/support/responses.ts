@@ -3,9 +3,9 @@
 import type { Application, ApplicationRow, CatalogEntry, Profile, Schemas } from "@/lib/api/types";
 import { STATUSES } from "@/lib/statuses";
 
+import { createApplication } from "./factories";
 import { createMember, createOrganisation, createWorkload } from "./managerFactories";
-import { createApplication } from "../lib/support/factories";
-import { server } from "../lib/support/testApp";
+import { server } from "./testApp";
 
 export const APPLICATION_URL = "/applications/application-1";
 

@@ -6,8 +6,7 @@ import { signOut } from "@/lib/session";
 import { isOnline } from "@/lib/stores/networkStore";
 import { useSessionStore } from "@/lib/stores/sessionStore";
 import { appendWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
-
-import { createNoteWrite } from "../support/factories";
+import { createNoteWrite } from "@/tests/support/factories";
 import {
   advanceTime,
   createSignedInApp,
@@ -20,7 +19,7 @@ import {
   startSession,
   type TestApp,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 const NEW_TOKENS = { accessToken: "new-access", refreshToken: "new-refresh" };
 

@@ -6,8 +6,7 @@ import { createApiClient } from "@/lib/api/client";
 import { exportApplications, previewImport } from "@/lib/api/spreadsheets";
 import { createTokenStore } from "@/lib/api/tokenStore";
 import { nativeFiles } from "@/lib/device/files";
-
-import { createFakeDevice } from "../support/fakeDevice";
+import { createFakeDevice } from "@/tests/support/fakeDevice";
 
 jest.mock("react-native/Libraries/Network/RCTNetworking", () => ({
   default: { sendRequest: jest.fn(), addListener: jest.fn(() => ({ remove: jest.fn() })) },

@@ -5,8 +5,7 @@ import { NativeModules } from "react-native";
 
 import { listApplications } from "@/lib/api/applications";
 import { createCrashReporter } from "@/lib/device/crashReporter";
-
-import { advanceTime, createSignedInApp, flushPromises, server } from "../support/testApp";
+import { advanceTime, createSignedInApp, flushPromises, server } from "@/tests/support/testApp";
 
 // Bugsnag and NetInfo are the real libraries. Only the native modules beneath them are mocks.
 jest.mock("expo-secure-store", () => ({

@@ -2,8 +2,7 @@ import { openURL } from "expo-linking";
 import { AppState } from "react-native";
 
 import { placeCall } from "@/lib/device/dialler";
-
-import { emitAppState } from "../support/appState";
+import { emitAppState } from "@/tests/support/appState";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 jest.useFakeTimers();

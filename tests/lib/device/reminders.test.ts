@@ -1,8 +1,8 @@
 import { startActivityAsync } from "expo-intent-launcher";
 
 import { createNativeReminders } from "@/lib/device/reminders";
+import { getTimestamp, NOW } from "@/tests/support/factories";
 
-import { getTimestamp, NOW } from "../support/factories";
 import { describePlatform, mockApiLevel } from "../support/platform";
 
 jest.mock("expo-application", () => ({ applicationId: "com.sopan.app" }));

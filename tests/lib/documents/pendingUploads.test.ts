@@ -2,9 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { enqueueUploads } from "@/lib/documents/pendingUploads";
 import { getMemberUploads } from "@/lib/stores/uploadStore";
-
-import { createPreparedFile, createUpload } from "../support/factories";
-import { createTestApp, type TestApp } from "../support/testApp";
+import { createPreparedFile, createUpload } from "@/tests/support/factories";
+import { createTestApp, type TestApp } from "@/tests/support/testApp";
 
 let files: TestApp["device"]["files"];
 

@@ -1,8 +1,7 @@
 import { ImageManipulator } from "expo-image-manipulator";
 
 import { prepareFiles } from "@/lib/documents/prepareFile";
-
-import { createFakeFiles } from "../support/fakeDevice";
+import { createFakeFiles } from "@/tests/support/fakeDevice";
 
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },

@@ -10,8 +10,7 @@ import {
   useUploadProgressStore,
 } from "@/lib/stores/uploadStore";
 import { appendWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
-
-import { createDocument, createNoteWrite, createUpload } from "../support/factories";
+import { createDocument, createNoteWrite, createUpload } from "@/tests/support/factories";
 import {
   advanceTime,
   createSignedInApp,
@@ -23,7 +22,7 @@ import {
   stopTasks,
   type TestApp,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 const CREATE_URL = "/applications/application-1/documents";
 

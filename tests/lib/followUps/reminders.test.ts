@@ -1,9 +1,8 @@
 import type { FollowUp } from "@/lib/api/types";
 import { clearReminders, syncReminders } from "@/lib/followUps/reminders";
 import { i18n } from "@/lib/i18n";
-
-import { createFollowUp, getTimestamp, NOW } from "../support/factories";
-import { createFakeReminders } from "../support/fakeDevice";
+import { createFollowUp, getTimestamp, NOW } from "@/tests/support/factories";
+import { createFakeReminders } from "@/tests/support/fakeDevice";
 
 let service: ReturnType<typeof createFakeReminders>;
 

@@ -1,7 +1,6 @@
 import { formatWriteContent } from "@/lib/format/queuedWrite";
 import { i18n } from "@/lib/i18n";
-
-import { createFollowUpWrite, createNoteWrite } from "../support/factories";
+import { createFollowUpWrite, createNoteWrite } from "@/tests/support/factories";
 
 test.each([
   ["Will visit on Monday", createNoteWrite()],

@@ -1,8 +1,7 @@
 import { findCachedRow, searchRows, summariseCachedRows } from "@/lib/offline/cachedRows";
 import { queryKeys } from "@/lib/query/queryKeys";
-
-import { createPages, createRow, getTimestamp } from "../support/factories";
-import { createTestApp } from "../support/testApp";
+import { createPages, createRow, getTimestamp } from "@/tests/support/factories";
+import { createTestApp } from "@/tests/support/testApp";
 
 const ROWS = [
   createRow({ id: "latin" }),

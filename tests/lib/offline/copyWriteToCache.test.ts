@@ -3,7 +3,6 @@ import type { QueryClient } from "@tanstack/react-query";
 import { getPageItems } from "@/lib/offline/cachedRows";
 import { copyWriteToCache } from "@/lib/offline/copyWriteToCache";
 import { queryKeys } from "@/lib/query/queryKeys";
-
 import {
   createActivity,
   createFollowUp,
@@ -11,8 +10,8 @@ import {
   createNoteWrite,
   createPages,
   createRow,
-} from "../support/factories";
-import { advanceTime, createTestApp } from "../support/testApp";
+} from "@/tests/support/factories";
+import { advanceTime, createTestApp } from "@/tests/support/testApp";
 
 const ACTIVITIES_KEY = queryKeys.activities("application-1");
 

@@ -3,8 +3,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 import { startNetworkMonitor } from "@/lib/offline/networkMonitor";
 import { setServerReachable } from "@/lib/stores/networkStore";
-
-import { emitAppState } from "../support/appState";
+import { emitAppState } from "@/tests/support/appState";
 import {
   advanceTime,
   createTestApp,
@@ -13,7 +12,7 @@ import {
   getRequestUrls,
   server,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 async function startMonitor() {
   trackTask(startNetworkMonitor(createTestApp().client));

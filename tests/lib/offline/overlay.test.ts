@@ -4,7 +4,6 @@ import {
   applyWritesToFollowUps,
   applyWritesToNextFollowUp,
 } from "@/lib/offline/overlay";
-
 import {
   createActivity,
   createFollowUp,
@@ -12,7 +11,7 @@ import {
   createNoteWrite,
   getTimestamp,
   NOW,
-} from "../support/factories";
+} from "@/tests/support/factories";
 
 const creation = createFollowUpWrite("createFollowUp");
 const rescheduling = createFollowUpWrite("rescheduleFollowUp", { dueAt: getTimestamp(180) });

@@ -3,8 +3,7 @@ import { focusManager } from "@tanstack/react-query";
 import { startQueueReplay } from "@/lib/offline/replayQueue";
 import { expireSession, signOut } from "@/lib/session";
 import { appendWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
-
-import { createFollowUpWrite, createNoteWrite } from "../support/factories";
+import { createFollowUpWrite, createNoteWrite } from "@/tests/support/factories";
 import {
   advanceTime,
   createSignedInApp,
@@ -17,7 +16,7 @@ import {
   startSession,
   type TestApp,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 const NOTES_URL = "/applications/application-1/notes";
 const EMPTY_QUEUE = { writes: [], refusedWrites: [] };

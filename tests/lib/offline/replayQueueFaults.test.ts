@@ -3,9 +3,7 @@ import { AxiosError, type AxiosRequestConfig } from "axios";
 import { startNetworkMonitor } from "@/lib/offline/networkMonitor";
 import { startQueueReplay } from "@/lib/offline/replayQueue";
 import { appendWrite, useWriteQueueStore } from "@/lib/stores/writeQueueStore";
-
-import { createFollowUpWrite, createNoteWrite } from "../support/factories";
-import { createRandom } from "../support/random";
+import { createFollowUpWrite, createNoteWrite } from "@/tests/support/factories";
 import {
   advanceTime,
   createSignedInApp,
@@ -13,7 +11,9 @@ import {
   server,
   type TestApp,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
+
+import { createRandom } from "../support/random";
 
 const WRITE_COUNT = 200;
 const OUTCOMES = [

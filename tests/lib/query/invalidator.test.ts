@@ -1,8 +1,7 @@
 import { type QueryKey, QueryObserver } from "@tanstack/react-query";
 
 import { queryKeys } from "@/lib/query/queryKeys";
-
-import { advanceTime, createTestApp, type TestApp, trackTask } from "../support/testApp";
+import { advanceTime, createTestApp, type TestApp, trackTask } from "@/tests/support/testApp";
 
 const LIST_KEY = queryKeys.applicationList({ status: "new" });
 

@@ -2,7 +2,6 @@ import { focusManager } from "@tanstack/react-query";
 
 import { startLiveEvents } from "@/lib/query/liveEvents";
 import { useSessionStore } from "@/lib/stores/sessionStore";
-
 import {
   advanceTime,
   createSignedInApp,
@@ -10,7 +9,7 @@ import {
   setConnected,
   stopTasks,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 const invalidator = { invalidateApplication: jest.fn(), invalidateAll: jest.fn() };
 const MockWebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));

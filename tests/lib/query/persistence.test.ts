@@ -8,8 +8,12 @@ import { startCachePersistence } from "@/lib/query/persistence";
 import { TRANSIENT_QUERY_OPTIONS } from "@/lib/query/queryClient";
 import { queryKeys } from "@/lib/query/queryKeys";
 import { signOut } from "@/lib/session";
-
-import { createApplication, createFollowUp, createPages, getTimestamp } from "../support/factories";
+import {
+  createApplication,
+  createFollowUp,
+  createPages,
+  getTimestamp,
+} from "@/tests/support/factories";
 import {
   advanceTime,
   createSignedInApp,
@@ -19,7 +23,7 @@ import {
   startSession,
   type TestApp,
   trackTask,
-} from "../support/testApp";
+} from "@/tests/support/testApp";
 
 const DETAIL_KEY = queryKeys.detail("application-1");
 const THROTTLE_WAIT_MS = 3_000;

@@ -5,12 +5,11 @@ import {
   runExternalTask,
   takeInterruptedTask,
 } from "@/lib/stores/externalTaskStore";
-
-import { APPLICATION } from "../support/factories";
-import { createSignedInApp, flushPromises, restartApp } from "../support/testApp";
+import { APPLICATION } from "@/tests/support/factories";
+import { createSignedInApp, flushPromises, restartApp } from "@/tests/support/testApp";
 
 const TASK: ExternalTask = {
-  kind: "camera",
+  kind: "picker",
   memberId: "member-a",
   application: APPLICATION,
   documentType: "pan",

@@ -3,8 +3,8 @@ import {
   getApplicationInput,
   getChangedValues,
 } from "@/lib/validation/applicationForm";
+import { createApplication } from "@/tests/support/factories";
 
-import { createApplication } from "../support/factories";
 import { getErrorCode } from "../support/validation";
 
 const application = createApplication();

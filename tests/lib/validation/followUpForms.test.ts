@@ -4,8 +4,8 @@ import {
   NO_FOLLOW_UP,
   noteSchema,
 } from "@/lib/validation/followUpForms";
+import { getTimestamp, NOW } from "@/tests/support/factories";
 
-import { getTimestamp, NOW } from "../support/factories";
 import { getErrorCode } from "../support/validation";
 
 jest.useFakeTimers({ now: new Date(NOW) });

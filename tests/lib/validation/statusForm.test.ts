@@ -3,8 +3,8 @@ import {
   getStatusInput,
   isUnusuallyHighSanction,
 } from "@/lib/validation/statusForm";
+import { createApplication } from "@/tests/support/factories";
 
-import { createApplication } from "../support/factories";
 import { getErrorCode } from "../support/validation";
 
 const application = createApplication({
