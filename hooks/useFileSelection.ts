@@ -32,11 +32,7 @@ export function useFileSelection(
   async function takePhotoIfPermitted(): Promise<LocalFile[]> {
     const isGranted = await device.requestCameraPermission();
     setIsCameraDenied(!isGranted);
-    if (!isGranted) return [];
-    return runExternalTask(
-      { kind: "camera", memberId, application, documentType, earlierFiles: preparedFiles },
-      takePhoto,
-    );
+    return isGranted ? takePhoto() : [];
   }
 
   const pickers = {
@@ -46,7 +42,11 @@ export function useFileSelection(
   };
   const addition = useAction(async (source: keyof typeof pickers) => {
     setIsCameraDenied(false);
-    const result = await prepareFiles(device.files, await pickers[source]());
+    const pickedFiles = await runExternalTask(
+      { kind: "picker", memberId, application, documentType, earlierFiles: preparedFiles },
+      pickers[source],
+    );
+    const result = await prepareFiles(device.files, pickedFiles);
     setPreparedFiles((files) => [...files, ...result.preparedFiles]);
     setRefusedFiles(result.refusedFiles);
   });

@@ -1,7 +1,9 @@
 import { randomUUID } from "expo-crypto";
+import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/shallow";
 
 import { useMember } from "@/context/MemberContext";
+import { showErrorToast } from "@/lib/stores/toastStore";
 import {
   appendWrite,
   type ApplicationReference,
@@ -50,6 +52,7 @@ export function useEnqueueChange(): (
   application: ApplicationReference,
   change: QueuedChange,
 ) => void {
+  const { t } = useTranslation();
   const member = useMember();
   return ({ id, borrowerName, borrowerPhone, assigneeId }, change) => {
     appendWrite({
@@ -59,6 +62,6 @@ export function useEnqueueChange(): (
       memberName: member.name,
       createdAt: new Date().toISOString(),
       application: { id, borrowerName, borrowerPhone, assigneeId },
-    });
+    }).catch(() => showErrorToast(t("offline.notStored")));
   };
 }

@@ -6,6 +6,7 @@ import { endSession } from "@/lib/session";
 import { useExternalTaskStore } from "@/lib/stores/externalTaskStore";
 import { usePreferenceStore } from "@/lib/stores/preferenceStore";
 import { useSessionStore } from "@/lib/stores/sessionStore";
+import { removeAllSheets } from "@/lib/stores/sheetStore";
 import { useUploadStore } from "@/lib/stores/uploadStore";
 import { useWriteQueueStore } from "@/lib/stores/writeQueueStore";
 
@@ -20,6 +21,8 @@ const PERSISTED_STORES = [
 /** Loads what the first screen needs from the phone's storage. It makes no request. */
 export async function restoreAppState(services: AppServices): Promise<void> {
   const { tokenStore, queryClient, device } = services;
+  // Android can recreate the activity and keep the JavaScript state, which holds the old sheets.
+  removeAllSheets();
   await restoreStores(device.crashReporter);
   await restoreLanguage();
   // An unreadable keystore means signing in again.
@@ -30,7 +33,7 @@ export async function restoreAppState(services: AppServices): Promise<void> {
   if (!member || !tokenStore.getTokens()) return endSession(services);
 
   // A photo that was taken while Android killed the app is still among the picked files.
-  const hasPhotoToRecover = useExternalTaskStore.getState().task?.kind === "camera";
+  const hasPhotoToRecover = useExternalTaskStore.getState().task?.kind === "picker";
   await Promise.all([
     restoreCache(queryClient, member.id),
     device.files.clearViewedFiles(),

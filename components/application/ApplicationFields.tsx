@@ -22,11 +22,13 @@ const NO_SUGGESTIONS: TextInputProps = { autoComplete: "off", autoCorrect: false
 interface ApplicationFieldsProps {
   form: UseFormReturn<ApplicationInput, unknown, ApplicationValues>;
   applicationId: string;
+  isNew: boolean;
 }
 
 export function ApplicationFields({
   form: { control, setFocus },
   applicationId,
+  isNew,
 }: ApplicationFieldsProps): ReactNode {
   const { t } = useTranslation();
   const isManager = useIsManager();
@@ -54,6 +56,7 @@ export function ApplicationFields({
         <TextField
           {...bindRequired("borrowerName")}
           {...bindReturnKey("borrowerPhone")}
+          autoFocus={isNew}
           autoCapitalize="words"
         />
         <TextField

@@ -59,7 +59,7 @@ export function ApplicationForm({ id, application, onSaved }: ApplicationFormPro
   return (
     <>
       <FormScrollView>
-        <ApplicationFields form={form} applicationId={id} />
+        <ApplicationFields form={form} applicationId={id} isNew={!original} />
       </FormScrollView>
       <ScreenFooter>
         <ErrorNotice error={submission.error} />

@@ -50,6 +50,11 @@ export function UploadSheet({
     initialFiles,
   );
 
+  async function closeAndClearFiles(): Promise<void> {
+    close();
+    await device.files.clearPickedFiles();
+  }
+
   const submission = useAction(async () => {
     const { id: applicationId, borrowerName } = application;
     await enqueueUploads(
@@ -58,8 +63,7 @@ export function UploadSheet({
       preparedFiles,
     );
     showSuccessToast(isOnline() ? t("documents.uploading") : t("documents.savedOffline"));
-    close();
-    await device.files.clearPickedFiles();
+    await closeAndClearFiles();
   });
 
   return (
@@ -68,6 +72,7 @@ export function UploadSheet({
       subtitle={application.borrowerName}
       submitLabel={t("documents.upload", { count: preparedFiles.length })}
       submission={submission}
+      onDiscard={closeAndClearFiles}
       isDirty={preparedFiles.length > 0}
       isSubmitDisabled={preparedFiles.length === 0 || addition.isPending}
     >

@@ -35,7 +35,10 @@ export function AppText({
     color,
     fontSize,
     fontFamily: fontFamilies[script][weight],
-    lineHeight: Math.round(fontSize * lineHeightRatios[script]),
+    // A fixed line height does not shrink with the font, which can then shrink without limit.
+    lineHeight: textProps.adjustsFontSizeToFit
+      ? undefined
+      : Math.round(fontSize * lineHeightRatios[script]),
   };
 
   return (

@@ -15,6 +15,8 @@ interface FormSheetProps extends Pick<SheetProps, "title" | "subtitle" | "childr
   /** Whether dismissing the sheet would lose the member's work, and so asks first. */
   isDirty: boolean;
   isSubmitDisabled?: boolean;
+  /** Replaces closing when the member leaves without submitting. */
+  onDiscard?: () => void;
 }
 
 export function FormSheet({
@@ -22,10 +24,12 @@ export function FormSheet({
   submission,
   isDirty,
   isSubmitDisabled,
+  onDiscard,
   ...sheet
 }: FormSheetProps): ReactNode {
   const { close, isClosing } = useSheet();
-  const confirmDiscard = () => openSheet(<DiscardChangesSheet onDiscard={close} />);
+  const discardForm = onDiscard ?? close;
+  const confirmDiscard = () => openSheet(<DiscardChangesSheet onDiscard={discardForm} />);
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
@@ -38,6 +42,10 @@ export function FormSheet({
     </>
   );
   return (
-    <Sheet {...sheet} footer={footer} onDismiss={isDirty && !isClosing ? confirmDiscard : close} />
+    <Sheet
+      {...sheet}
+      footer={footer}
+      onDismiss={isDirty && !isClosing ? confirmDiscard : discardForm}
+    />
   );
 }

@@ -45,6 +45,7 @@ export function FlowChart({ months }: { months: MonthFlow[] }): ReactNode {
 function MonthRow({ flow, maxCount }: { flow: MonthFlow; maxCount: number }): ReactNode {
   const { t } = useTranslation();
   const { year, month, createdCount, disbursedCount, sharePercent } = flow;
+  const isEmpty = createdCount + disbursedCount === 0;
   const share = sharePercent === null ? "" : `${sharePercent.toFixed(1)}%`;
   const counts = t("yearlyFlow.monthCounts", {
     month: getMonthName(month - 1, "long", t),
@@ -59,6 +60,7 @@ function MonthRow({ flow, maxCount }: { flow: MonthFlow; maxCount: number }): Re
       role="img"
       aria-label={share ? `${counts}, ${t("yearlyFlow.monthShare", { share })}` : counts}
       gap="xs"
+      style={styles.monthRow}
     >
       <AppText
         color={colors.textSecondary}
@@ -69,10 +71,21 @@ function MonthRow({ flow, maxCount }: { flow: MonthFlow; maxCount: number }): Re
         {getMonthName(month - 1, "short", t)}
       </AppText>
       <Fill>
-        <Bar count={createdCount} maxCount={maxCount} color={colors.text} height={12} />
-        <Bar count={disbursedCount} maxCount={maxCount} color={colors.success} height={6} />
+        {isEmpty ? (
+          <View style={styles.emptyMark} />
+        ) : (
+          <>
+            <Bar count={createdCount} maxCount={maxCount} color={colors.text} height={12} />
+            <Bar count={disbursedCount} maxCount={maxCount} color={colors.success} height={6} />
+          </>
+        )}
       </Fill>
-      <AppText variant="strong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.share}>
+      <AppText
+        variant={isEmpty ? "body" : "strong"}
+        color={isEmpty ? colors.textSecondary : colors.text}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.share}
+      >
         {share}
       </AppText>
     </Row>
@@ -122,6 +135,8 @@ const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: 14 },
   legend: { flexWrap: "wrap", marginBottom: spacing.xs },
   shareHeading: { marginLeft: "auto" },
+  monthRow: { minHeight: 30 },
+  emptyMark: { width: 12, height: 4, borderRadius: 2, backgroundColor: colors.border },
   month: { width: 46 },
   share: { width: 58, textAlign: "right" },
   barRow: { flexDirection: "row", alignItems: "center", gap: 6 },

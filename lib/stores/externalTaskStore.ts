@@ -6,11 +6,11 @@ import type { ApplicationReference } from "./writeQueueStore";
 
 export type ExternalTask = { memberId: string; application: ApplicationReference } & (
   | { kind: "call"; followUpId?: string }
-  | { kind: "camera"; documentType: DocumentType; earlierFiles: PreparedFile[] }
+  | { kind: "picker"; documentType: DocumentType; earlierFiles: PreparedFile[] }
 );
 
 /**
- * Why the app opened the dialler or the camera. It is persisted because Android may kill the app
+ * Why the app opened the dialler or a picker. It is persisted because Android may kill the app
  * meanwhile, and the next launch must finish the task.
  */
 export const useExternalTaskStore = createPersistedStore<{ task: ExternalTask | null }>(

@@ -73,9 +73,14 @@ defineTour("network", async ({ app, page, t, data, saveScreenshot, dismissSheet 
   await page.reload();
   await app.getButton(t("common.retry")).waitFor();
   await saveScreenshot("error");
+  await page.route(`${API_URL}/applications**`, (route) =>
+    route.fulfill({ json: { items: [{}] } }),
+  );
+  await app.tapButton(t("common.retry"));
+  await saveScreenshot("crash");
   await page.unrouteAll();
 
-  await page.reload();
+  await app.tapButton(t("crash.retry"));
   await app.tapTab(t("statuses.in_progress"));
   await app.getRow(data.borrowers[0]).waitFor();
   await page.context().setOffline(true);

@@ -1,3 +1,5 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import {
   APPLICATION_URL,
   chooseOption,
@@ -133,4 +135,19 @@ test("a status change is blocked offline, and not sent on reconnect", async () =
 
   await setConnected(true);
   expect(server.history.post).toEqual([]);
+});
+
+test("a note that the phone cannot store gives a warning", async () => {
+  await launchAppAs("agent", APPLICATION_URL);
+  await setConnected(false);
+  await pressButton("Note");
+  await enterText("Note", NOTE_TEXT);
+  const rejectNote = async (key, value) => {
+    if (value.includes(NOTE_TEXT)) throw new Error("disk is full");
+    await AsyncStorage.multiSet([[key, value]]);
+  };
+
+  await jest.mocked(AsyncStorage.setItem).withImplementation(rejectNote, () => pressButton("Save"));
+
+  expectText("The phone could not store this. Keep Sopan open until it is sent.");
 });

@@ -101,6 +101,16 @@ describe("upload", () => {
     expectText("1 file · 293 KB");
   });
 
+  test("a discarded photo is deleted from the phone", async () => {
+    await pressButton("Camera");
+    device.files.clearPickedFiles.mockClear();
+
+    await pressButton("Close");
+    await pressButton("Discard");
+
+    expect(device.files.clearPickedFiles).toHaveBeenCalledTimes(1);
+  });
+
   test("gallery photos are uploaded under the chosen type, without a removed one", async () => {
     jest
       .mocked(launchImageLibraryAsync)
