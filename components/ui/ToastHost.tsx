@@ -44,12 +44,11 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    left: spacing.lg,
-    right: spacing.lg,
+    alignSelf: "center",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minHeight: 54,
+    maxWidth: "92%",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.button,

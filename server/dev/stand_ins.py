@@ -8,12 +8,12 @@ from sopan.jobs import JobContext, run_job
 
 class ConsoleSmsSender:
     def send_code(self, phone: str, code: str) -> None:
-        print(f"SMS to {phone}: {DEFAULT_MESSAGE_TEMPLATE.format(code=code)}", flush=True)
+        _print_line(f"SMS to {phone}: {DEFAULT_MESSAGE_TEMPLATE.format(code=code)}")
 
 
 class ConsoleMailSender:
     def send_mail(self, mail: Mail) -> None:
-        print(f"Mail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)
+        _print_line(f"Mail to {mail.recipient}: {mail.subject}\n{mail.body}")
 
 
 class InlineJobQueue:
@@ -24,3 +24,8 @@ class InlineJobQueue:
 
     def enqueue_job(self, job: Job) -> None:
         run_job(self._context, job)
+
+
+def _print_line(text: str) -> None:
+    # `print` writes its `end` separately, so the lines of parallel requests could merge.
+    print(f"{text}\n", end="", flush=True)

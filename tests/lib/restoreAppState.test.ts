@@ -19,8 +19,6 @@ import {
   createProfile,
   createUpload,
 } from "@/tests/support/factories";
-
-// Installed apps hold this JSON. If it stops loading, write a migration and leave the file as it is.
 import {
   createTestApp,
   flushPromises,
@@ -30,6 +28,7 @@ import {
   trackTask,
 } from "@/tests/support/testApp";
 
+// Installed apps hold this JSON. If it stops loading, write a migration and leave the file as it is.
 import storedItems from "./support/storageVersion1.json";
 
 let app: TestApp;
