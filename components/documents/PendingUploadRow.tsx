@@ -6,11 +6,10 @@ import { AppText, Caption } from "@/components/ui/AppText";
 import { BadgeButton } from "@/components/ui/Badge";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Fill, Row } from "@/components/ui/Flex";
-import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { ProgressBar } from "@/components/ui/ProgressBar";
-import { colors } from "@/constants/theme";
+import { colors, spacing } from "@/constants/theme";
 import { useServices } from "@/context/ServicesContext";
 import { useIsOnline } from "@/hooks/useNetwork";
 import { discardUpload } from "@/lib/documents/pendingUploads";
@@ -75,23 +74,25 @@ export function PendingUploadRow({ upload, showsBorrower }: PendingUploadRowProp
     );
   }
   return (
-    <ListRow
-      icon="alert-circle"
-      iconColor={colors.danger}
-      title={title}
-      subtitle={failure.isRefusal ? formatErrorCode(failure.code, t) : t("documents.uploadFailed")}
-      trailing={
-        <Row gap="md">
-          <BadgeButton
-            icon="refresh"
-            label={t("common.retry")}
-            color={colors.danger}
-            onPress={() => setUploadFailure(upload.id, null)}
-          />
-          {removeButton}
-        </Row>
-      }
-    />
+    <>
+      <ListRow
+        icon="alert-circle"
+        iconColor={colors.danger}
+        title={title}
+        subtitle={
+          failure.isRefusal ? formatErrorCode(failure.code, t) : t("documents.uploadFailed")
+        }
+      />
+      <Row gap="xl" style={styles.actions}>
+        {removeButton}
+        <BadgeButton
+          icon="refresh"
+          label={t("common.retry")}
+          color={colors.danger}
+          onPress={() => setUploadFailure(upload.id, null)}
+        />
+      </Row>
+    </>
   );
 }
 
@@ -113,10 +114,10 @@ function RemoveUploadButton({ upload }: { upload: PendingUpload }): ReactNode {
   }
 
   return (
-    <IconButton
+    <BadgeButton
       icon="trash-outline"
-      color={colors.neutral}
-      label={t("documents.removeLabel", { name })}
+      label={t("common.remove")}
+      accessibilityLabel={t("documents.removeLabel", { name })}
       onPress={confirmRemoval}
     />
   );
@@ -125,4 +126,5 @@ function RemoveUploadButton({ upload }: { upload: PendingUpload }): ReactNode {
 const styles = StyleSheet.create({
   progressRow: { gap: 10, minHeight: 55 },
   progress: { gap: 6 },
+  actions: { justifyContent: "flex-end", paddingBottom: spacing.md },
 });

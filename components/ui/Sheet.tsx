@@ -87,7 +87,7 @@ export function Sheet({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <AppText role="heading" variant="heading" numberOfLines={3}>
+            <AppText role="heading" variant="heading" numberOfLines={5}>
               {title}
             </AppText>
             {subtitle ? <Caption numberOfLines={2}>{subtitle}</Caption> : null}
