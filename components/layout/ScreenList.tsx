@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -28,9 +28,14 @@ export function ScreenList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
-  function loadNextPage(): void {
-    if (pagedQuery?.hasNextPage && !pagedQuery.isFetching) void pagedQuery.fetchNextPage();
-  }
+  // FlashList reports the end only once, and a refetch can block or cancel the page's request.
+  const listEnd = `${scrollResetKey}:${listProps.data?.length}`;
+  const [reachedEnd, setReachedEnd] = useState<string>();
+  useEffect(() => {
+    const canLoad =
+      pagedQuery?.hasNextPage && pagedQuery.fetchStatus === "idle" && !pagedQuery.isError;
+    if (canLoad && reachedEnd === listEnd) void pagedQuery.fetchNextPage({ cancelRefetch: false });
+  }, [pagedQuery, reachedEnd, listEnd]);
 
   return (
     <FlashList
@@ -40,7 +45,7 @@ export function ScreenList<Item extends { id: string }>({
       ItemSeparatorComponent={Separator}
       ListFooterComponent={pagedQuery && <LoadMoreButton query={pagedQuery} />}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={loadNextPage}
+      onEndReached={() => setReachedEnd(listEnd)}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       keyboardDismissMode="on-drag"
