@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ScreenContent } from "@/components/layout/Screen";
+import { ScreenList } from "@/components/layout/ScreenList";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { useWorkload } from "@/hooks/useReports";
 
@@ -9,15 +10,21 @@ import { WorkloadCard } from "./WorkloadCard";
 
 export function TeamWorkload(): ReactNode {
   const { data: workloads, error } = useWorkload();
-  const maxOpenCount = Math.max(1, ...(workloads ?? []).map(({ openCount }) => openCount));
+  if (!workloads)
+    return (
+      <ScreenContent>
+        <QueryFallback error={error} skeletonHeights={[114, 114, 114]} />
+      </ScreenContent>
+    );
 
+  const maxOpenCount = Math.max(...workloads.map(({ openCount }) => openCount));
   return (
-    <ScreenContent>
-      {!workloads && <QueryFallback error={error} skeletonHeights={[114, 114, 114]} />}
-      {workloads?.map((workload) => (
-        <WorkloadCard key={workload.memberId} workload={workload} maxOpenCount={maxOpenCount} />
-      ))}
-      {workloads?.length === 1 && <AddTeamPrompt />}
-    </ScreenContent>
+    <ScreenList
+      data={workloads.map((workload) => ({ id: workload.memberId, workload }))}
+      renderItem={({ item }) => (
+        <WorkloadCard workload={item.workload} maxOpenCount={maxOpenCount} />
+      )}
+      ListFooterComponent={workloads.length === 1 ? <AddTeamPrompt /> : null}
+    />
   );
 }
